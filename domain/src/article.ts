@@ -1,0 +1,43 @@
+import { z } from "zod";
+import { articleSectionSchema } from "./sections";
+
+/** Ordered from the heaviest tone to the lightest. */
+export const TONES = ["distressing", "serious", "neutral", "hopeful", "uplifting"] as const;
+export type Tone = (typeof TONES)[number];
+
+export const articleIdSchema = z.string().min(1).max(128);
+const scoreSchema = z.int().min(0).max(10);
+
+export const nutritionLabelSchema = z.object({
+  articleId: articleIdSchema,
+  intensity: scoreSchema,
+  tone: z.enum(TONES),
+  mentalLoad: scoreSchema,
+  computedAt: z.iso.datetime(),
+});
+export type NutritionLabel = z.infer<typeof nutritionLabelSchema>;
+
+export const articleSchema = z.object({
+  id: articleIdSchema,
+  section: articleSectionSchema,
+  isLocal: z.boolean(),
+  /** The publisher's name. */
+  source: z.string(),
+  title: z.string(),
+  summary: z.string(),
+  link: z.string().regex(/^https?:\/\//),
+  publishedAt: z.iso.datetime(),
+  fetchedAt: z.iso.datetime(),
+  /** Plain text with a blank line between paragraphs; null for a summary-only story. */
+  bodyText: z.string().nullable(),
+  label: nutritionLabelSchema,
+});
+export type Article = z.infer<typeof articleSchema>;
+
+export function getArticleText(article: Pick<Article, "bodyText" | "summary">): string {
+  return article.bodyText ?? article.summary;
+}
+
+export function computeMentalLoad(wordCount: number, intensity: number): number {
+  return Math.round(Math.min(10, wordCount / 150 + intensity / 2));
+}

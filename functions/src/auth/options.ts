@@ -1,0 +1,1 @@
+export const DEFAULT_AUTH_OPTIONS = { trustedProxyCount: 0 };

@@ -1,0 +1,1 @@
+export const DEFAULT_FEED_OPTIONS = { cacheLifetimeMs: 600_000 };

@@ -1,0 +1,1 @@
+export const DEFAULT_NARRATION_OPTIONS = { timeoutMs: 30_000 };

@@ -1,0 +1,1 @@
+export const DEFAULT_REWRITE_OPTIONS = { timeoutMs: 30_000 };
