@@ -15,3 +15,4 @@ export * from "./passages";
 export * from "./regions";
 export * from "./sections";
 export * from "./text";
+export * from "./sentences";
