@@ -1,5 +1,6 @@
 import { GrpcStatus, type Transaction } from "firebase-admin/firestore";
 import type { ServerContext } from "../context";
+import { getErrorCode } from "../http/describeError";
 import { HttpError } from "../http/HttpError";
 
 const CONTENTION_RETRY_AFTER_SECONDS = 1;
@@ -15,13 +16,9 @@ export async function runContendedTransaction<Result>(
   try {
     return await context.getFirestore().runTransaction(updateDocuments);
   } catch (error) {
-    if (!isContentionError(error)) throw error;
+    if (getErrorCode(error) !== GrpcStatus.ABORTED) throw error;
     throw new HttpError("rate_limited", "too many concurrent requests", {
       retryAfterSeconds: CONTENTION_RETRY_AFTER_SECONDS,
     });
   }
-}
-
-function isContentionError(error: unknown): boolean {
-  return error instanceof Error && "code" in error && error.code === GrpcStatus.ABORTED;
 }

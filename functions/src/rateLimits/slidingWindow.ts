@@ -77,16 +77,15 @@ export async function countRequest(
 }
 
 /** Reverts `countRequest` for `limits`. */
-export function refundRequest(
+export async function refundRequest(
   context: ServerContext,
-  transaction: Transaction,
   limits: RateLimit[],
   request: CountedRequest,
-): void {
-  for (const limit of limits) {
-    const update = { requests: FieldValue.arrayRemove(request) };
-    transaction.set(getReference(context, limit), update, { merge: true });
-  }
+): Promise<void> {
+  const update = { requests: FieldValue.arrayRemove(request) };
+  await Promise.all(
+    limits.map((limit) => getReference(context, limit).set(update, { merge: true })),
+  );
 }
 
 function getReference(context: ServerContext, { subject }: RateLimit): DocumentReference {

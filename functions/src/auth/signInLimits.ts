@@ -1,0 +1,33 @@
+import type { ServerContext } from "../context";
+import type { RateLimit } from "../rateLimits/slidingWindow";
+
+interface SignInLimits {
+  clientSends: RateLimit[];
+  emailSends: RateLimit[];
+  failures: RateLimit[];
+}
+
+/** No limit has an `ownerUid`: deleting an account must not reset the limits of its address. */
+export function getSignInLimits(
+  { options: { auth } }: ServerContext,
+  email: string,
+  clientIp: string,
+): SignInLimits {
+  const createLimit = (subject: string[], maxCount: number): RateLimit => ({
+    subject,
+    maxCount,
+    windowMs: auth.limitWindowMs,
+  });
+  return {
+    clientSends: [createLimit(["clientSends", clientIp], auth.maxSendsPerClient)],
+    emailSends: [
+      { subject: ["resendCooldown", email], maxCount: 1, windowMs: auth.resendCooldownMs },
+      createLimit(["emailSends", email], auth.maxSendsPerEmail),
+      createLimit(["emailSends", email, clientIp], auth.maxSendsPerEmailAndClient),
+    ],
+    failures: [
+      createLimit(["codeFailures", email], auth.maxFailuresPerEmail),
+      createLimit(["codeFailures", email, clientIp], auth.maxFailuresPerEmailAndClient),
+    ],
+  };
+}
