@@ -1,0 +1,83 @@
+import pLimit from "p-limit";
+import type { FeedSource, WebClient } from "../adapters";
+import type { ServerContext } from "../context";
+import { computeLabel } from "../label/computeLabel";
+import { labelStories } from "../label/labelStore";
+import type { CachedFeed, DraftStory } from "./cachedFeed";
+import type { FeedOptions } from "./options";
+import { createPageReader } from "./pageReader";
+import { INITIAL_SOURCE_STATE, refreshSource, type SourceCache } from "./refreshSource";
+import { interleavePublishers, removeDuplicates, takeWithinLimit } from "./selectStories";
+
+/** Builds the next cache of one section or region from its sources and the previous cache. */
+export async function refreshFeed(
+  context: ServerContext,
+  sources: FeedSource[],
+  previousFeed: CachedFeed | null,
+): Promise<CachedFeed> {
+  const options = context.options.feed;
+  const now = context.getCurrentTime();
+  const webClient = await context.getWebClient();
+
+  const caches = await Promise.all(
+    sources.map((source) =>
+      refreshSource(webClient, options, getSourceCache(previousFeed, source), now),
+    ),
+  );
+  const recentStories = removeDuplicates(caches.flatMap((cache) => cache.stories)).filter(
+    (story) => now.getTime() - Date.parse(story.publishedAt) <= options.maxStoryAgeMs,
+  );
+  const drafts = interleavePublishers(recentStories).slice(0, options.cacheLimit.maxCount);
+  const draftsWithBodies = await addBodies(webClient, options, drafts);
+  const stories = await labelStories(context, draftsWithBodies, computeLabel);
+
+  const hasFailed = caches.length > 0 && caches.every(({ state }) => state.failureCount > 0);
+  return {
+    expiresAtMs: hasFailed
+      ? Math.min(...caches.map(({ state }) => state.retryAtMs))
+      : context.getCurrentTime().getTime() + options.cacheLifetimeMs,
+    hasFailed,
+    sources: Object.fromEntries(caches.map(({ source, state }) => [source.url, state])),
+    stories: takeWithinLimit(stories, options.cacheLimit),
+  };
+}
+
+function getSourceCache(feed: CachedFeed | null, source: FeedSource): SourceCache {
+  return {
+    source,
+    state: feed?.sources[source.url] ?? INITIAL_SOURCE_STATE,
+    stories: feed?.stories.filter((story) => story.sourceUrl === source.url) ?? [],
+  };
+}
+
+/** Reads the pages of the first stories that lack a body. The others wait for the next refresh. */
+async function addBodies(
+  webClient: WebClient,
+  options: FeedOptions,
+  stories: DraftStory[],
+): Promise<DraftStory[]> {
+  const budgetSignal = AbortSignal.timeout(options.extractionBudgetMs);
+  const readPage = createPageReader(webClient, options, budgetSignal);
+  const limitConcurrency = pLimit(options.pageConcurrency);
+  const pendingStories = stories
+    .filter((story) => story.remainingPageAttempts > 0)
+    .slice(0, options.maxPagesPerRefresh);
+
+  async function addBody(story: DraftStory): Promise<DraftStory> {
+    if (budgetSignal.aborted) return story;
+    try {
+      const bodyText = await readPage(story);
+      const label = bodyText === null ? story.label : undefined;
+      return { ...story, bodyText, label, remainingPageAttempts: 0 };
+    } catch {
+      if (budgetSignal.aborted) return story;
+      return { ...story, remainingPageAttempts: story.remainingPageAttempts - 1 };
+    }
+  }
+
+  return Promise.all(
+    stories.map(async (story) =>
+      pendingStories.includes(story) ? limitConcurrency(addBody, story) : story,
+    ),
+  );
+}
