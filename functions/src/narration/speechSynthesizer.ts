@@ -1,0 +1,48 @@
+import type { NarratorId } from "@softspoken/domain";
+import axios from "axios";
+import type { SpeechSynthesizer } from "../adapters";
+import { toUpstreamError } from "../upstream/toUpstreamError";
+
+export interface SpeechConfig {
+  /** Ends in /v1. */
+  baseUrl: string;
+  model: string;
+  apiKey?: string;
+  /** The service's voice name for each narrator. */
+  voices: Record<NarratorId, string>;
+}
+
+const MAX_RESPONSE_BYTES = 32_000_000;
+
+/** Returns a client of the /v1/audio/speech protocol. It rejects only with an HttpError. */
+export function createSpeechSynthesizer(config: SpeechConfig): SpeechSynthesizer {
+  const client = axios.create({
+    baseURL: config.baseUrl,
+    headers: config.apiKey ? { Authorization: `Bearer ${config.apiKey}` } : {},
+    responseType: "arraybuffer",
+    maxContentLength: MAX_RESPONSE_BYTES,
+  });
+  return {
+    async synthesizeSpeech(text, narratorId, signal) {
+      const body = {
+        model: config.model,
+        input: escapeMarkup(text),
+        voice: config.voices[narratorId],
+        response_format: "mp3",
+      };
+      try {
+        return (await client.post<Buffer>("audio/speech", body, { signal })).data;
+      } catch (error) {
+        throw toUpstreamError(error);
+      }
+    },
+  };
+}
+
+/**
+ * Speech servers interpret commands such as "[pause:1s]" and "<break/>", and the protocol has no
+ * escape syntax. In parentheses, the same words are spoken. A comparison such as "x < 5" is kept.
+ */
+function escapeMarkup(text: string): string {
+  return text.replace(/\[|<(?=[\p{L}/|])/gu, "(").replace(/\]|(?<=[\p{L}/|"'])>/gu, ")");
+}
