@@ -8,7 +8,7 @@ export function countPassageWords(passages: readonly SourcePassage[]): number {
 }
 
 /**
- * Groups consecutive passages that share one model call. Every call has a fixed latency, so
+ * Groups passages that share one model call. Every call has a fixed latency, so
  * hundreds of one-line paragraphs sent singly would miss the deadline.
  */
 export function batchPassages(passages: readonly SourcePassage[]): SourcePassage[][] {

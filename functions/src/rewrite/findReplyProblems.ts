@@ -1,10 +1,12 @@
 import { countWords, findMoodPreset } from "@softspoken/domain";
 
-/** Signs that the model is speaking for itself. Each counts only if the original lacks it. */
+/** Signs that the model is speaking for itself. Each counts only beyond the original's own uses. */
 const MODEL_SPEECH_PATTERNS = [
   /\bI\b/,
   /\b(?:my|me|sorry|apologies)\b/i,
   /\b(?:as an AI|language model|your request|th(?:is|at) request)\b/i,
+  /^(?:unable to|cannot|can['’]t|please (?:provide|share|paste))\b/i,
+  /\b(?:(?:content|usage|safety) (?:polic|guideline)|th(?:is|at|e provided) (?:content|text|passage)\b)/i,
   /^(?:sure|certainly|of course|absolutely|okay|ok)[,.!:]/i,
   /\b(?:here(?:['’]s| is| are)|below is)\b/i,
   /\b(?:rewrit|rewrote|rephras|reword)/i,
@@ -12,7 +14,14 @@ const MODEL_SPEECH_PATTERNS = [
   /^(?:headline|title|passage|text|output|answer|response)\s*:/i,
   /\bnote\s*:/i,
 ];
-const MARKUP_PATTERNS = [/```/, /\*\*/, /^(?:#+|[>*-]) /m, /^[{[]/, /<\/?[a-z]+>/i];
+const MARKUP_PATTERNS = [
+  /```/,
+  /\*\*/,
+  /^(?:#+|[>*-]) /m,
+  /^[{[]/,
+  /<\/?[a-z]+>/i,
+  /^["“][^"“”]*["”]$/,
+];
 
 const MAX_LENGTH_RATIO = 1.5;
 const MIN_LENGTH_RATIO = 0.5;
@@ -22,7 +31,8 @@ const MOOD_PHRASE_WORD_COUNT = 3;
 
 /** Describes the faults of `reply` that a comparison of facts cannot see. */
 export function findReplyProblems(original: string, reply: string, mood: string): string[] {
-  const isAdded = (pattern: RegExp): boolean => pattern.test(reply) && !pattern.test(original);
+  const isAdded = (pattern: RegExp): boolean =>
+    countMatches(reply, pattern) > countMatches(original, pattern);
   const originalWordCount = countWords(original);
   const replyWordCount = countWords(reply);
   const problems: string[] = [];
@@ -38,6 +48,10 @@ export function findReplyProblems(original: string, reply: string, mood: string)
   }
   if (isCustomMoodEchoed(original, reply, mood)) problems.push("The reply repeated the mood.");
   return problems;
+}
+
+function countMatches(text: string, pattern: RegExp): number {
+  return text.match(new RegExp(pattern, `${pattern.flags}g`))?.length ?? 0;
 }
 
 /** Accepted replies are cached, and a custom mood must never be stored, even in part. */

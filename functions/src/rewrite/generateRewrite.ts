@@ -25,45 +25,51 @@ export async function generateRewrite(
   { maxConcurrentCalls, maxRetryCount }: RewriteOptions,
   deadlineSignal: AbortSignal,
 ): Promise<RewriteContent> {
-  const limitConcurrency = pLimit(maxConcurrentCalls);
-  const controller = new AbortController();
+  const headline = {
+    original: collapseWhitespace(title),
+    startsParagraph: true,
+    isVerbatim: false,
+  };
+  const passages = splitPassages(text);
+  const rewrites = new Map<SourcePassage, string | undefined>();
   const maxFallbackWordCount = (countWords(title) + countWords(text)) * MAX_FALLBACK_SHARE;
   let fallbackWordCount = 0;
+  const controller = new AbortController();
 
-  async function rewritePassages(
-    kind: RewriteTask["kind"],
-    batch: SourcePassage[],
-  ): Promise<Passage[]> {
+  async function runBatch(kind: RewriteTask["kind"], batch: SourcePassage[]): Promise<void> {
     const signal = AbortSignal.any([deadlineSignal, controller.signal]);
     const originals = batch.map((passage) => passage.original);
-    const rewrites = await rewriteBatch({ model, mood, maxRetryCount, signal }, kind, originals);
-    if (!rewrites) fallbackWordCount += countPassageWords(batch);
-    if (fallbackWordCount > maxFallbackWordCount) {
-      throw new UnsafeRewriteError(`${fallbackWordCount} words failed the fact check`);
+    try {
+      const result = await rewriteBatch({ model, mood, maxRetryCount, signal }, kind, originals);
+      if (result) batch.forEach((passage, index) => rewrites.set(passage, result[index]));
+      else fallbackWordCount += countPassageWords(batch);
+      if (fallbackWordCount > maxFallbackWordCount) {
+        throw new UnsafeRewriteError(`${fallbackWordCount} words failed the fact check`);
+      }
+    } catch (error) {
+      controller.abort(error);
+      throw error;
     }
-    return batch.map((passage, index) => ({
-      ...passage,
-      rewrite: rewrites?.[index] ?? passage.original,
-      isFallback: !rewrites,
-    }));
   }
 
-  try {
-    const [[headline], ...batches] = await Promise.all([
-      limitConcurrency(rewritePassages, "headline", [
-        { original: collapseWhitespace(title), startsParagraph: true },
-      ]),
-      ...batchPassages(splitPassages(text)).map((batch) =>
-        limitConcurrency(rewritePassages, "passage", batch),
-      ),
-    ]);
-    const isTitleFallback = !headline || headline.isFallback;
-    return {
-      title: isTitleFallback ? title : headline.rewrite,
-      isTitleFallback,
-      passages: batches.flat(),
-    };
-  } finally {
-    controller.abort();
-  }
+  const limitConcurrency = pLimit(maxConcurrentCalls);
+  const batches = batchPassages(passages.filter((passage) => !passage.isVerbatim));
+  await Promise.all([
+    limitConcurrency(runBatch, "headline", [headline]),
+    ...batches.map((batch) => limitConcurrency(runBatch, "passage", batch)),
+  ]);
+  return {
+    title: rewrites.get(headline) ?? title,
+    isTitleFallback: !rewrites.has(headline),
+    passages: passages.map((passage) => toPassage(passage, rewrites.get(passage))),
+  };
+}
+
+function toPassage(source: SourcePassage, rewrite: string | undefined): Passage {
+  return {
+    original: source.original,
+    rewrite: rewrite ?? source.original,
+    startsParagraph: source.startsParagraph,
+    isFallback: rewrite === undefined && !source.isVerbatim,
+  };
 }
