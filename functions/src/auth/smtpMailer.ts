@@ -18,6 +18,8 @@ export function createSmtpMailer({
 }: SmtpSettings): Mailer {
   const transport = createTransport({
     url: smtpUrl,
+    // Without this, smtp:// sends the password in plain text when STARTTLS is not offered.
+    requireTLS: new URL(smtpUrl).username !== "",
     dnsTimeout: timeoutMs,
     connectionTimeout: timeoutMs,
     greetingTimeout: timeoutMs,

@@ -1,14 +1,15 @@
-import { DURATION_HEADER, ERROR_STATUSES, TIME_ZONE_HEADER } from "@softspoken/domain";
+import { DURATION_HEADER, TIME_ZONE_HEADER } from "@softspoken/domain";
 import type { Response } from "express";
 import type { Request } from "firebase-functions/https";
-import { logger } from "firebase-functions/logger";
-import { promisify } from "node:util";
-import { gzip } from "node:zlib";
 import type { z } from "zod";
 import type { ServerContext } from "../context";
 import { authenticateReader } from "./authenticateReader";
 import { HttpError } from "./HttpError";
-import { BinaryResponse, type Reader } from "./types";
+import { parseBody } from "./parseBody";
+import { resolveClientIp } from "./resolveClientIp";
+import { resolveTimeZone } from "./resolveTimeZone";
+import { sendError, sendResult } from "./sendResponse";
+import type { Reader } from "./types";
 
 export type RequestHandler = (request: Request, response: Response) => Promise<void>;
 
@@ -19,15 +20,18 @@ interface Endpoint<Body, Caller> {
 }
 
 const DEFAULT_MAX_BODY_BYTES = 4096;
-const MIN_COMPRESSED_BYTES = 1024;
 
-/** Wraps a handler that needs no sign-in. Its third parameter is the client's IP address. */
+/** Wraps a handler that needs no sign-in. Its third parameter comes from `resolveClientIp`. */
 export function createPublicEndpoint<Body>(
   context: ServerContext,
   endpoint: Endpoint<Body, string>,
 ): RequestHandler {
   return createEndpoint(context, endpoint, (request) =>
-    getClientIp(request, context.options.auth.trustedProxyCount),
+    resolveClientIp(
+      request.get("X-Forwarded-For"),
+      request.socket.remoteAddress,
+      context.options.auth.trustedProxyCount,
+    ),
   );
 }
 
@@ -52,6 +56,7 @@ function createEndpoint<Body, Caller>(
     response.set("Access-Control-Expose-Headers", `Retry-After, ${DURATION_HEADER}`);
     try {
       if (request.method !== "POST") {
+        response.set("Allow", "POST");
         throw new HttpError(
           "method_not_allowed",
           `method must be POST, received ${request.method}`,
@@ -64,57 +69,4 @@ function createEndpoint<Body, Caller>(
       sendError(response, error);
     }
   };
-}
-
-function parseBody<Body>(request: Request, schema: z.ZodType<Body>, maxBodyBytes: number): Body {
-  if ((request.rawBody?.length ?? 0) > maxBodyBytes) {
-    throw new HttpError("payload_too_large", `request body exceeds ${maxBodyBytes} bytes`);
-  }
-  const result = schema.safeParse(request.body);
-  if (result.success) return result.data;
-  const problems = result.error.issues.map(
-    (issue) => `${issue.path.join(".") || "body"}: ${issue.message}`,
-  );
-  throw new HttpError("invalid_request", problems.join("; "));
-}
-
-function getClientIp(request: Request, trustedProxyCount: number): string {
-  const addresses = request.get("X-Forwarded-For")?.split(",") ?? [];
-  return addresses.at(-1 - trustedProxyCount)?.trim() ?? request.socket.remoteAddress ?? "unknown";
-}
-
-function resolveTimeZone(timeZone: string | undefined): string {
-  try {
-    return new Intl.DateTimeFormat("en", { timeZone: timeZone ?? "UTC" }).resolvedOptions()
-      .timeZone;
-  } catch {
-    return "UTC";
-  }
-}
-
-async function sendResult(request: Request, response: Response, result: object): Promise<void> {
-  if (result instanceof BinaryResponse) {
-    response.set(result.headers).type(result.contentType).end(result.bytes);
-    return;
-  }
-  const json = JSON.stringify(result);
-  response.type("json").vary("Accept-Encoding");
-  if (json.length >= MIN_COMPRESSED_BYTES && request.acceptsEncodings("gzip")) {
-    response.set("Content-Encoding", "gzip").end(await promisify(gzip)(json));
-  } else {
-    response.end(json);
-  }
-}
-
-function sendError(response: Response, error: unknown): void {
-  if (!(error instanceof HttpError)) {
-    logger.error("Unhandled error", error);
-    sendError(response, new HttpError("internal", "Internal server error"));
-    return;
-  }
-  const { retryAfterSeconds, attemptsLeft } = error.details;
-  if (retryAfterSeconds !== undefined) response.set("Retry-After", String(retryAfterSeconds));
-  response
-    .status(ERROR_STATUSES[error.code])
-    .json({ error: { code: error.code, message: error.message, attemptsLeft } });
 }

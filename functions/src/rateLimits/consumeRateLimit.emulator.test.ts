@@ -1,0 +1,90 @@
+import { GrpcStatus, Timestamp } from "firebase-admin/firestore";
+import { beforeEach, describe, expect, it, vi } from "vitest";
+import { createTestContext } from "../../test/testServer";
+import { COLLECTIONS } from "../collections";
+import type { ServerContext } from "../context";
+import { consumeRateLimit } from "./consumeRateLimit";
+
+const LIMIT = { subject: ["generation", "reader"], maxCount: 2, windowMs: 60_000 };
+
+let context: ServerContext;
+let nowMs: number;
+
+beforeEach(() => {
+  nowMs = 0;
+  context = createTestContext({ getCurrentTime: () => new Date(nowMs) });
+});
+
+/** Consumes `LIMIT` at each time, and returns whether each request was allowed. */
+async function consumeAtTimes(timesMs: number[]): Promise<boolean[]> {
+  const results = [];
+  for (const timeMs of timesMs) {
+    nowMs = timeMs;
+    const [result] = await Promise.allSettled([consumeRateLimit(context, LIMIT)]);
+    results.push(result.status === "fulfilled");
+  }
+  return results;
+}
+
+function failTransactions(code: GrpcStatus): void {
+  const error = Object.assign(new Error("transaction failed"), { code });
+  vi.spyOn(context.getFirestore(), "runTransaction").mockRejectedValue(error);
+}
+
+describe("consumeRateLimit", () => {
+  it("allows maxCount requests in a window", async () => {
+    expect(await consumeAtTimes([0, 0, 0])).toEqual([true, true, false]);
+  });
+
+  it("allows one more request when the oldest leaves the window", async () => {
+    expect(await consumeAtTimes([0, 50_000, 60_000, 61_000])).toEqual([true, true, true, false]);
+  });
+
+  it("does not count refused requests", async () => {
+    const results = await consumeAtTimes([0, 0, 59_000, 59_000, 60_000]);
+    expect(results).toEqual([true, true, false, false, true]);
+  });
+
+  it("reports the seconds until the oldest request leaves the window, rounded up", async () => {
+    await consumeAtTimes([0, 20_500]);
+    await expect(consumeRateLimit(context, LIMIT)).rejects.toMatchObject({
+      code: "rate_limited",
+      details: { retryAfterSeconds: 40 },
+    });
+  });
+
+  it("counts each subject separately", async () => {
+    await consumeRateLimit(context, { ...LIMIT, subject: ["generation", "other-reader"] });
+    expect(await consumeAtTimes([0, 0])).toEqual([true, true]);
+  });
+
+  it("stores the owner and a TTL at the end of the window", async () => {
+    await consumeRateLimit(context, { ...LIMIT, ownerUid: "reader" });
+    const { docs } = await context.getFirestore().collection(COLLECTIONS.rateLimits).get();
+    expect(docs.map((document) => document.data())).toMatchObject([
+      { ownerUid: "reader", deleteAt: Timestamp.fromMillis(60_000) },
+    ]);
+  });
+
+  it("refuses all but maxCount of 20 parallel requests with rate_limited", async () => {
+    const results = await Promise.allSettled(
+      Array.from({ length: 20 }, () => consumeRateLimit(context, LIMIT)),
+    );
+    expect(results.filter(({ status }) => status === "rejected")).toMatchObject(
+      Array.from({ length: 18 }, () => ({ reason: { code: "rate_limited" } })),
+    );
+  });
+
+  it("reports an aborted transaction as rate_limited", async () => {
+    failTransactions(GrpcStatus.ABORTED);
+    await expect(consumeRateLimit(context, LIMIT)).rejects.toMatchObject({
+      code: "rate_limited",
+      details: { retryAfterSeconds: 1 },
+    });
+  });
+
+  it("does not report a Firestore outage as rate_limited", async () => {
+    failTransactions(GrpcStatus.UNAVAILABLE);
+    await expect(consumeRateLimit(context, LIMIT)).rejects.toThrow("transaction failed");
+  });
+});
