@@ -1,0 +1,21 @@
+export function groupBy<Item, Key>(
+  items: readonly Item[],
+  getKey: (item: Item) => Key,
+): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
+/** Keeps the first item for each key. */
+export function deduplicateBy<Item>(
+  items: readonly Item[],
+  getKey: (item: Item) => string,
+): Item[] {
+  return [...groupBy(items, getKey).values()].flatMap((group) => group.slice(0, 1));
+}

@@ -1,0 +1,95 @@
+import type { QualifierVocabulary } from "../vocabulary/qualifiers";
+import { getContentStems, getNeighbors, getSourceText, type AnalyzedText } from "./analyzeText";
+import { findPhrases, indexPhrases, type PhraseIndex, type PhraseMatch } from "./phrases";
+import { isCapitalized, type Token } from "./tokenize";
+
+type Role = keyof QualifierVocabulary;
+
+/** A text with the qualifiers of one vocabulary, such as its negations. */
+export interface QualifiedText {
+  text: AnalyzedText;
+  markers: PhraseMatch<Role>[];
+  /** The first token index of every marker, equivalent and idiom. */
+  qualifierIndexes: ReadonlySet<number>;
+}
+
+const CONTEXT_RADIUS = 6;
+const QUALIFIER_RADIUS = 12;
+const SCOPE_LENGTH = 4;
+const MIN_SHARED_WORD_COUNT = 1;
+/** Bounds the work for a word that a long text repeats many times. */
+const MAX_CANDIDATE_COUNT = 20;
+
+export function indexQualifiers(vocabulary: QualifierVocabulary): PhraseIndex<Role> {
+  const roles: Role[] = ["idioms", "markers", "equivalents"];
+  return indexPhrases(roles.map((role) => [role, vocabulary[role]] as const));
+}
+
+export function findQualifiers(text: AnalyzedText, index: PhraseIndex<Role>): QualifiedText {
+  const dateIndexes = new Set(text.dates.map((date) => date.startIndex));
+  const nameIndexes = new Set(text.names.map((name) => name.endIndex));
+  const qualifiers = findPhrases(text.tokens, index).filter(({ startIndex }) => {
+    const token = text.tokens[startIndex];
+    // "May" and "No" also occur in "in May", "Theresa May" and "No. 10".
+    const isNamePart = token && isCapitalized(token) && nameIndexes.has(startIndex);
+    const isNumberSign = token?.text === "No" && text.tokens[startIndex + 1]?.type === "number";
+    return !dateIndexes.has(startIndex) && !isNamePart && !isNumberSign;
+  });
+  return {
+    text,
+    qualifierIndexes: new Set(qualifiers.map(({ startIndex }) => startIndex)),
+    markers: qualifiers.filter(({ label }) => label === "markers"),
+  };
+}
+
+function getContext(text: AnalyzedText, { index }: Token): string[] {
+  const range = { startIndex: index, endIndex: index + 1 };
+  return getContentStems(getNeighbors(text, range, CONTEXT_RADIUS, "sentenceIndex"));
+}
+
+/** Returns the first content word that a marker applies to: "answer" in "did not answer". */
+function findHead({ tokens }: AnalyzedText, { endIndex }: PhraseMatch<Role>): Token | undefined {
+  const clauseIndex = tokens[endIndex - 1]?.clauseIndex;
+  return tokens
+    .slice(endIndex, endIndex + SCOPE_LENGTH)
+    .find((token) => token.isContentWord && token.clauseIndex === clauseIndex);
+}
+
+/** Returns the occurrences of `head` in `target` whose context is most like its own. */
+function findCounterparts(source: AnalyzedText, head: Token, target: AnalyzedText): Token[] {
+  const candidates = target.tokensByStem.get(head.stem) ?? [];
+  if (candidates.length > MAX_CANDIDATE_COUNT) return [];
+  const context = new Set(getContext(source, head));
+  const scores = candidates.map(
+    (token) => getContext(target, token).filter((stem) => context.has(stem)).length,
+  );
+  const bestScore = Math.max(MIN_SHARED_WORD_COUNT, ...scores);
+  return candidates.filter((_, index) => scores[index] === bestScore);
+}
+
+/** Returns the stems of the qualifiers within reach of `token`, in its sentence. */
+function getNearbyQualifiers({ text, qualifierIndexes }: QualifiedText, token: Token): string[] {
+  const range = { startIndex: token.index, endIndex: token.index + 1 };
+  return [token, ...getNeighbors(text, range, QUALIFIER_RADIUS, "sentenceIndex")]
+    .filter(({ index }) => qualifierIndexes.has(index))
+    .map(({ stem }) => stem);
+}
+
+/** Returns the qualified statements of `source` that `target` repeats without a qualifier. */
+export function findDroppedQualifiers(source: QualifiedText, target: QualifiedText): string[] {
+  return source.markers.flatMap((marker) => {
+    const head = findHead(source.text, marker);
+    if (!head) return [];
+    // Another qualifier that already stood beside the marker does not replace it.
+    const otherStems = new Set(getNearbyQualifiers(source, head));
+    otherStems.delete(source.text.tokens[marker.startIndex]?.stem ?? "");
+    const counterparts = findCounterparts(source.text, head, target.text);
+    const isKept = counterparts.some((token) =>
+      getNearbyQualifiers(target, token).some((stem) => !otherStems.has(stem)),
+    );
+    if (counterparts.length === 0 || isKept) return [];
+    return [
+      getSourceText(source.text, { startIndex: marker.startIndex, endIndex: head.index + 1 }),
+    ];
+  });
+}

@@ -1,0 +1,61 @@
+import { getSourceText, type AnalyzedText } from "../analysis/analyzeText";
+import { isUppercase, type Name } from "../analysis/extractNames";
+import { stemWord } from "../analysis/stemWord";
+import { isCapitalized, type Token } from "../analysis/tokenize";
+import { MINOR_WORDS } from "../vocabulary/grammar";
+import { NAME_VARIANTS } from "../vocabulary/names";
+import { compareBothWays, type Finding } from "./rule";
+
+const MAX_ACRONYM_LENGTH = 5;
+
+/** Stemming lets "Democrats" match "Democrat". */
+function normalizeName(token: Token): string {
+  const variant = NAME_VARIANTS.get(token.key);
+  return variant === undefined ? token.stem : stemWord(variant);
+}
+
+function getInitials(words: readonly Token[]): string {
+  return words.map((word) => word.key[0]).join("");
+}
+
+/** Returns the acronyms of all runs of capitalised words, such as "who" and "fda". */
+function findPossibleAcronyms({ tokens }: AnalyzedText): Set<string> {
+  const acronyms = new Set<string>();
+  let words: Token[] = [];
+  for (const token of tokens) {
+    if (MINOR_WORDS.has(token.key)) continue;
+    words = isCapitalized(token) ? [...words, token].slice(-MAX_ACRONYM_LENGTH) : [];
+    for (let index = 0; index < words.length - 1; index++) {
+      acronyms.add(getInitials(words.slice(index)));
+    }
+  }
+  return acronyms;
+}
+
+function findUnmatchedNames(source: AnalyzedText, target: AnalyzedText): string[] {
+  const targetWords = new Set(target.tokens.map(normalizeName));
+  const targetPlaces = new Set(target.places.values());
+  const targetAcronyms = findPossibleAcronyms(target);
+
+  function hasWord(word: Token): boolean {
+    const place = source.places.get(word.index);
+    if (place !== undefined && targetPlaces.has(place)) return true;
+    // The pronoun "us" does not keep "US".
+    if (word.key === "us") return false;
+    return (
+      targetWords.has(normalizeName(word)) || (isUppercase(word) && targetAcronyms.has(word.key))
+    );
+  }
+  function isAbbreviated({ words }: Name): boolean {
+    return target.tokensByStem.get(stemWord(getInitials(words)))?.some(isUppercase) ?? false;
+  }
+
+  return source.names
+    .filter((name) => !name.words.every(hasWord) && !isAbbreviated(name))
+    .map((name) => getSourceText(source, name));
+}
+
+/** Every name is kept, in full or as its acronym or demonym, and no name is added. */
+export function checkNames(original: AnalyzedText, rewrite: AnalyzedText): Finding[] {
+  return compareBothWays(original, rewrite, findUnmatchedNames);
+}

@@ -1,0 +1,58 @@
+import type { AnalyzedText } from "../analysis/analyzeText";
+import { describeQuantity } from "../analysis/describeQuantity";
+import type { Quantity } from "../analysis/extractQuantities";
+import { toFindings, type Finding } from "./rule";
+
+/** A rewrite may count what the original lists: "Ana and Ben" can become "the two friends". */
+const MAX_DERIVED_COUNT = 4;
+
+function getLiterals({ quantities }: AnalyzedText): Set<string> {
+  return new Set(quantities.map(({ key, number }) => `${key} ${number.literal}`));
+}
+
+function isDerivedCount({ number, key, unit }: Quantity): boolean {
+  return number.form === "cardinal" && unit === undefined && Number(key) <= MAX_DERIVED_COUNT;
+}
+
+function countStatements(text: AnalyzedText, key: string): number {
+  return text.quantitiesByKey.get(key)?.length ?? 0;
+}
+
+/** Returns the numbers of `source` that `target` also states, but less often. */
+function findLessFrequent(source: AnalyzedText, target: AnalyzedText): Quantity[] {
+  return source.quantities.filter(({ key, isOptional }) => {
+    const targetCount = countStatements(target, key);
+    return !isOptional && targetCount > 0 && targetCount < countStatements(source, key);
+  });
+}
+
+/** Every number keeps its value, digits stay digits, and no number is added. */
+export function checkNumbers(original: AnalyzedText, rewrite: AnalyzedText): Finding[] {
+  const rewriteLiterals = getLiterals(rewrite);
+  const missing = original.quantities.filter(({ key, number, isOptional }) =>
+    number.form === "digits"
+      ? !rewriteLiterals.has(`${key} ${number.literal}`)
+      : !isOptional && !rewrite.quantitiesByKey.has(key),
+  );
+  const unknown = rewrite.quantities.filter(
+    ({ key, isOptional }) => !isOptional && !original.quantitiesByKey.has(key),
+  );
+  const added = unknown.filter((quantity) => !isDerivedCount(quantity));
+  // A repetition may come or go, but one of each means that a number replaced another.
+  const hasGainedNumber = unknown.length > 0 || findLessFrequent(rewrite, original).length > 0;
+  const replaced = hasGainedNumber ? findLessFrequent(original, rewrite) : [];
+  return [
+    ...toFindings(
+      "missing",
+      missing.map((quantity) => describeQuantity(original, quantity)),
+    ),
+    ...toFindings(
+      "added",
+      added.map((quantity) => describeQuantity(rewrite, quantity)),
+    ),
+    ...toFindings(
+      "changed",
+      replaced.map((quantity) => describeQuantity(original, quantity)),
+    ),
+  ];
+}

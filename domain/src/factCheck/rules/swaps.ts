@@ -1,0 +1,104 @@
+import {
+  getContentStems,
+  getNeighbors,
+  getSourceText,
+  type AnalyzedText,
+} from "../analysis/analyzeText";
+import { groupBy } from "../analysis/collections";
+import { describeQuantity } from "../analysis/describeQuantity";
+import { findOutcomes } from "../analysis/findOutcomes";
+import { isAttached, type TokenRange } from "../analysis/tokenize";
+import { COORDINATORS } from "../vocabulary/grammar";
+import { toFindings, type Finding } from "./rule";
+
+/** One occurrence of a number, date or name, with the features of its context. */
+interface Mention {
+  key: string;
+  text: string;
+  features: string[];
+}
+
+const COUNT_CONTEXT_RADIUS = 4;
+
+function getValueMentions(text: AnalyzedText): Mention[] {
+  // "Died" and "killed" are one feature, so a swap cannot hide behind a synonym.
+  const outcomes = new Map(findOutcomes(text).map((match) => [match.startIndex, match.label]));
+  function getFeatures(range: TokenRange): string[] {
+    const neighbors = getNeighbors(text, range, COUNT_CONTEXT_RADIUS, "clauseIndex");
+    const previousKey = text.tokens[range.startIndex - 1]?.key;
+    return [
+      ...getContentStems(neighbors.filter((token) => !outcomes.has(token.index))),
+      ...neighbors.flatMap((token) => outcomes.get(token.index) ?? []),
+      ...(previousKey === "from" || previousKey === "to" ? [previousKey] : []),
+    ];
+  }
+  return [
+    ...text.quantities
+      .filter((quantity) => !quantity.isOptional)
+      .map((quantity) => ({
+        key: quantity.key,
+        text: describeQuantity(text, quantity),
+        features: getFeatures(quantity),
+      })),
+    ...text.dates.map((date) => ({
+      key: date.label,
+      text: getSourceText(text, date),
+      features: getFeatures(date),
+    })),
+  ];
+}
+
+/** A name's role shows in the adjacent words and their side: "X sued" is not "sued X". */
+function getNameMentions(text: AnalyzedText): Mention[] {
+  return text.names.flatMap((name) => {
+    const [previous, next] = [text.tokens[name.startIndex - 1], text.tokens[name.endIndex]];
+    // The members of a list may change places.
+    if ([previous, next].some((token) => COORDINATORS.has(token?.key ?? ""))) return [];
+    const neighbors = getNeighbors(text, name, 2, "clauseIndex");
+    const before = neighbors.filter((token) => token.index < name.startIndex);
+    const after = isAttached(next) ? neighbors.slice(before.length) : [];
+    const features = [
+      ...(previous?.isContentWord ? [`${previous.stem} _`] : []),
+      ...(next?.isContentWord && after.length > 0 ? [`_ ${next.stem}`] : []),
+      ...(before.length === 2 ? [`${before.map((token) => token.stem).join(" ")} _`] : []),
+      ...(after.length === 2 ? [`_ ${after.map((token) => token.stem).join(" ")}`] : []),
+    ];
+    const key = text.tokens[name.endIndex - 1]?.key ?? "";
+    return [{ key, text: getSourceText(text, name), features }];
+  });
+}
+
+/** Maps each feature to the one key that has it. A shared feature maps to undefined. */
+function findFeatureOwners(mentions: readonly Mention[]): Map<string, string | undefined> {
+  const owners = new Map<string, string | undefined>();
+  for (const { key, features } of mentions) {
+    for (const feature of features) {
+      owners.set(feature, owners.has(feature) && owners.get(feature) !== key ? undefined : key);
+    }
+  }
+  return owners;
+}
+
+/** Returns the mentions in `after` of two keys that each have the other's context in `before`. */
+function findSwapped(before: readonly Mention[], after: readonly Mention[]): string[] {
+  const owners = findFeatureOwners(before);
+  const moves = after.flatMap((mention) => {
+    const votes = groupBy(mention.features, (feature) => owners.get(feature));
+    const ownVoteCount = votes.get(mention.key)?.length ?? 0;
+    return [...votes]
+      .filter(([owner, features]) => owner !== undefined && features.length > ownVoteCount)
+      .map(([owner]) => ({ mention, owner }));
+  });
+  const moveKeys = new Set(moves.map(({ mention, owner }) => `${mention.key}>${owner}`));
+  return moves
+    .filter(({ mention, owner }) => moveKeys.has(`${owner}>${mention.key}`))
+    .map(({ mention }) => mention.text);
+}
+
+/** Two numbers, dates or names do not trade places, as in "3 dead, 12 hurt" and "12 dead, 3 hurt". */
+export function checkSwaps(original: AnalyzedText, rewrite: AnalyzedText): Finding[] {
+  return toFindings("changed", [
+    ...findSwapped(getValueMentions(original), getValueMentions(rewrite)),
+    ...findSwapped(getNameMentions(original), getNameMentions(rewrite)),
+  ]);
+}

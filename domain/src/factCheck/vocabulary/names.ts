@@ -1,0 +1,79 @@
+import { parseSet, parseVariants } from "./parseList";
+
+/** Capitalised beside a name, but a rewrite may abbreviate, expand or drop them. */
+export const TITLES =
+  parseSet(`mr, mrs, ms, miss, dr, doctor, prof, professor, sir, dame, lord, lady,
+  president, vice, prime, minister, pm, mp, mps, premier, chancellor, secretary, senator, sen, rep,
+  representative, congressman, congresswoman, governor, gov, mayor, councillor, ambassador, judge,
+  chief, executive, ceo, chairman, chairwoman, chair, director, officer, commissioner, inspector,
+  insp, detective, det, superintendent, supt, sergeant, sgt, lieutenant, lt, colonel, col, captain,
+  capt, general, gen, maj, adm, rev, reverend, coach, spokesman, spokeswoman, spokesperson, deputy,
+  leader, jr, sr, inc, co, corp, ltd, plc, llc`);
+
+/** Capitalised by convention without naming anything. */
+export const CAPITALIZED_COMMON_WORDS = parseSet(`tv, ok, internet, web, government, police, number,
+  id, god, q`);
+
+/** Words that open a sentence before a name without being part of it: "Furious Trump". */
+export const DESCRIPTORS = parseSet(`former, ex, late, young, veteran, fellow, rival, star, singer,
+  actor, actress, author, boss, striker, manager, owner, founder, teen, teenager, brave, tragic,
+  angry, evil, hero, monster, killer, huge, giant, big, top, senior, last, next, later, earlier,
+  today, yesterday, enter, meet, remember, watch, see, ask, take, nearby, central, northern,
+  southern, eastern, western, rural, local, downtown, coastal, defiant, desperate, livid, shock,
+  horror, fury, chaos, terror, panic, savage, brutal, fierce, strong, severe, heavy, major, first,
+  anti, pro, non, pre, post, sad, poor, proud, plus, perhaps, maybe, thus, unlike, alongside`);
+
+export const DESCRIPTOR_SUFFIX = /...(?:ed|ing|ly|ous|ful|less|ive|ic|ist|able|ible)$/;
+
+/** Short words that a headline puts in capitals for emphasis. Other short ones are acronyms. */
+export const SHORT_EMPHASIS_WORDS = parseSet(`big, bad, mad, war, ban, new, hot, top, hit, cut, end,
+  die, win, row, axe, sex, lie, yes, wow, omg, wtf, red, ill, sad, cry, run, pay, tax, gun, day, old,
+  far, way, get, got, go, oh, set, say, hug, job, car, dog, cat, boy, man, mum, mom, dad, son, fat,
+  bid, low, ice, jab, due, put, let, see, won, fly, dry, try, why, spy, sky, oil, gas, air, sea`);
+
+/** Acronyms that read like words, so their spelling does not tell them from emphasis. */
+export const PRONOUNCEABLE_ACRONYMS = parseSet(`us, nasa, nato, fifa, uefa, opec, unesco, unicef,
+  fema, isis, asean, covid, aids, noaa, iaea, nafta, brics, nasdaq, ebitda, ieee, naacp, swat`);
+
+/** Irregular or abbreviated spellings of a word within a name. */
+export const NAME_VARIANTS = parseVariants(`saint st, mount mt, fort ft, centre center,
+  defence defense, organisation organization, labour labor, harbour harbor, department dept`);
+
+/** Places, each with its aliases and demonyms. These are names in any position. */
+export const PLACES = [
+  `united states, us, usa, america, american*`,
+  `united kingdom, uk, britain, great britain, british, briton*, brit, brits`,
+  `european union, eu`,
+  `united nations, un`,
+  `united arab emirates, uae, emirati*`,
+  `netherlands, holland, dutch`,
+  `saudi arabia, saudi*`,
+  `new zealand, new zealander*, nz`,
+  ...`afghanistan afghan*; africa african*; argentina argentine argentinian*; asia asian*;
+    australia australian* aussie*; austria austrian*; bangladesh bangladeshi*; belarus belarusian*;
+    belgium belgian*; brazil brazilian*; canada canadian*; chile chilean*; china chinese;
+    colombia colombian*; cuba cuban*; denmark danish dane*; egypt egyptian*; england english;
+    ethiopia ethiopian*; europe european*; finland finnish; france french; gaza gazan*;
+    germany german*; ghana ghanaian*; greece greek*; haiti haitian*; hungary hungarian*;
+    iceland icelandic; india indian*; indonesia indonesian*; iran iranian*; iraq iraqi*;
+    ireland irish; israel israeli*; italy italian*; japan japanese; kenya kenyan*; korea korean*;
+    lebanon lebanese; libya libyan*; malaysia malaysian*; mexico mexican*; morocco moroccan*;
+    myanmar burma burmese; nepal nepalese nepali*; nigeria nigerian*; norway norwegian*;
+    pakistan pakistani*; palestine palestinian*; peru peruvian*; philippines philippine filipino*;
+    poland polish; portugal portuguese; qatar qatari*; romania romanian*; russia russian*;
+    scotland scottish scot scots; serbia serbian*; singapore singaporean*; somalia somali*;
+    spain spanish spaniard*; sudan sudanese; sweden swedish; switzerland swiss; syria syrian*;
+    taiwan taiwanese; thailand thai; turkey turkiye turkish; uganda ugandan*; ukraine ukrainian*;
+    venezuela venezuelan*; vietnam vietnamese; wales welsh; yemen yemeni*; zimbabwe zimbabwean*;
+    london londoner*; paris parisian*; berlin; moscow; beijing; tokyo; delhi; sydney; kyiv kiev;
+    rome; madrid; washington; chicago; california californian* calif; texas texan*; florida fla`
+    .split(";")
+    .map((place) => place.trim().split(" ").join(", ")),
+];
+
+/** Words that "of" joins to the rest of a name: "Bank of England". */
+export const INSTITUTIONS = parseSet(`bank, university, department, ministry, house, church, museum,
+  institute, academy, college, school, court, board, council, office, bureau, republic, gulf, bay,
+  isle, strait, sea, city, state, states, duke, duchess, prince, princess, chamber, league, union`);
+
+export const NAME_PARTICLES = parseSet(`de, del, da, di, du, la, le, van, von, bin, al, el`);

@@ -1,0 +1,75 @@
+interface OutcomeVocabulary {
+  /** Phrases that state the outcome, so the other text must state it too. */
+  definite: string;
+  /** Phrases that can express the outcome but also have other meanings. */
+  possible: string;
+}
+
+export const OUTCOMES: Record<string, OutcomeVocabulary> = {
+  death: {
+    definite: `kill*, die*, dead, death*, fatal, fatally, fatality*, murder*, perish*, slain,
+      drown*, assassinate*, assassination*, homicide*, manslaughter, suicide*, lose* their life*,
+      lose* his life, lose* her life, lives lost, lives were lost, loss of life, pass* away`,
+    possible: `deadly, deadliest, lethal, massacre*, slaughter*, execute*, execution*, killer*,
+      murderer*, body*, remains, life*, toll, passing, demise, late, funeral*, mourn*, casualty*,
+      not survive, deceased, mortality, gunned down, bloodbath, carnage, victim*, loss of`,
+  },
+  injury: {
+    definite: `injure*, injury*, wounded, wounding, wounds, maim*`,
+    possible: `hurt*, harm*, wound, casualty*, hospital*, hospitalised, hospitalized, treated,
+      unhurt, unharmed, uninjured, burns, bruise*, fracture*, broken, sidelined, mauled, stabbed`,
+  },
+  arrest: {
+    definite: `arrest*, detain*, in custody, into custody, apprehend*`,
+    possible: `hold*, catch*, capture*, custody, detention, detainee*, nab*, bust*, seize*, nicked,
+      handcuff*, cuffed, round* up, pick* up, hauled, jail*, collared`,
+  },
+  charge: {
+    definite: `charged with, indict*, indictment*, been charged, was charged, were charged`,
+    possible: `charge*, prosecute*, prosecution*, count*, accuse*, trial`,
+  },
+  conviction: {
+    definite: `convicted, guilty`,
+    possible: `conviction*, convict*, guilt, admit*, confess*, sentence*, verdict*, jailed,
+      acquit*, cleared`,
+  },
+  acquittal: {
+    definite: `acquit*, acquittal*, exonerate*`,
+    possible: `clear*, not guilty, innocent, innocence, walk* free`,
+  },
+  imprisonment: {
+    definite: `jailed, imprison*, sentenced, incarcerate*`,
+    possible: `jail*, prison*, sentence*, behind bars, lock* up, caged, imprisonment, term, serve*,
+      prisoner*, custody, held`,
+  },
+  sexualViolence: {
+    definite: `rape*, sexual assault*, sexually assault*, sexual abuse, sexually abuse*, molest*`,
+    possible: `rapist*, sexual, sexually, sex`,
+  },
+  abduction: {
+    definite: `kidnap*, abduct*, abduction*, hostage*`,
+    possible: `snatch*, seize*, captive*, captivity, kidnapper*, taken`,
+  },
+  deportation: {
+    definite: `deport*, deportation*`,
+    possible: `deportee*, expel*, expulsion*, remove*, removal*, send* back, send* home, kick* out`,
+  },
+  jobLoss: {
+    definite: `layoff*, laid off, lay* off, sacked, redundancies, made redundant, job cuts,
+      job losses, lose* their job*, lose* his job, lose* her job`,
+    possible: `fire*, sack*, dismiss*, dismissal*, axe*, let go, job*, cut*, redundancy, oust*,
+      remove*, eliminate*, out of work`,
+  },
+  evacuation: {
+    definite: `evacuate*, evacuation*`,
+    possible: `evacuee*, flee*, leave*, move*, clear*, escape*, shelter*, safety, out of`,
+  },
+};
+
+/** Idioms that contain an outcome word without reporting that outcome. */
+export const OUTCOME_IDIOMS = `dead heat, dead end, dead last, dead wrong, dead set, dead of night,
+  dead in the water, drop dead, death spiral, death knell, death blow, death trap, death stare,
+  scared to death, bored to death, kiss of death, sudden death, die* down, die* out, die hard,
+  dying to, to die for, kill* off, kill* time, kill* it, kill* the bill, kill* the deal,
+  kill* the plan, make* a killing, drown* out, drown* in debt, fatal flaw, fatal blow,
+  insult to injury, injury time, guilty pleasure*, feel* guilty, cardiac arrest`;

@@ -1,0 +1,40 @@
+/** Comforting claims by topic. A rewrite may use a topic only when the original does. */
+export const REASSURANCES: Record<string, { claims: string; support: string }> = {
+  noConcern: {
+    claims: `no need to, no need for, no cause for, no reason to, no reason for, nothing to worry,
+      nothing to fear, nothing to be, not worry, not to worry, not panic, not be alarmed,
+      rest assured, rest easy, take comfort, take heart, breathe easy, breathe easier, reassuring,
+      reassuringly, comforting, peace of mind`,
+    support: `worry*, panic*, alarm*, assure*, reassure*, no need, not need, not have to, calm,
+      unnecessary, no reason, no cause, comfort*`,
+  },
+  safety: {
+    claims: `is safe, are safe, was safe, were safe, be safe, now safe, all safe, perfectly safe,
+      completely safe, remain* safe, safe and, out of danger, no danger, no risk, no threat,
+      no lasting, unharmed, unhurt, harmless, no one was hurt, nobody was hurt`,
+    support: `safe, safely, safety, safer, danger*, risk*, threat*, harm*, hurt, injure*, injury*,
+      unscathed, uninjured, rescue*, casualty*, lasting, secure`,
+  },
+  control: {
+    claims: `under control, good hands, safe hands, capable hands, well in hand, help is on,
+      well cared for, well looked after, well prepared, being looked after, being cared for,
+      everything possible, everything they can, all they can`,
+    support: `control*, contain*, care*, prepare*, help*, everything, treat*`,
+  },
+  goodOutcome: {
+    claims: `full recovery, recover fully, fully recover*, speedy recovery, worst is over,
+      worst has passed, worst is behind, back to normal, return* to normal, be fine, be okay, be ok,
+      be all right, be alright, all is well, all will be well, turn* out well, work* out fine,
+      will get better, things will, will pass, shall pass, within reach, doing well, on the mend,
+      blow* over`,
+    support: `recover*, recovery, normal, normality, worst, fine, okay, ok, mend, stable, resume*`,
+  },
+  hope: {
+    claims: `there is hope, reason* for hope, reason* to hope, reason* to be hopeful, hopefully,
+      room for hope, silver lining, bright side, brighter days, better days, brighter future,
+      light at the end, every reason, reason* for optimism, thankfully, fortunately, luckily,
+      not alone`,
+    support: `hope*, hopeful, optimism, optimistic, luck, lucky, fortunate, thankful, miracle*,
+      miraculous, miraculously, mercifully, relief, alone`,
+  },
+};
