@@ -1,7 +1,6 @@
 export interface Quotation {
   startIndex: number;
   endIndex: number;
-  /** True when the quotation does not both open and close within one paragraph. */
   spansParagraphs: boolean;
 }
 
@@ -14,7 +13,7 @@ const CLOSING_SINGLE_MARK = String.raw`(?:(?<=[.,!?])['’]|['’](?=[.,!?]))`;
 const DOUBLE_QUOTED = `${OPENING_MARK}[^"“”«»]*${CLOSING_MARK}`;
 const SINGLE_QUOTED = String.raw`${OPENING_SINGLE_MARK}(?:(?!${OPENING_SINGLE_MARK})[^\n])*?${CLOSING_SINGLE_MARK}`;
 /** News style leaves a quotation open at the end of a paragraph and reopens it in the next. */
-const CONTINUED = String.raw`(?<continued>${OPENING_MARK}[^"“”«»\n]*(?=\n${OPENING_MARK}))`;
+const CONTINUED = String.raw`${OPENING_MARK}[^"“”«»\n]*(?=\n${OPENING_MARK})`;
 
 const QUOTATION = new RegExp([DOUBLE_QUOTED, CONTINUED, SINGLE_QUOTED].join("|"), "g");
 
@@ -23,6 +22,6 @@ export function findQuotations(text: string): Quotation[] {
   return [...text.matchAll(QUOTATION)].map((match) => ({
     startIndex: match.index,
     endIndex: match.index + match[0].length,
-    spansParagraphs: match.groups?.continued !== undefined || match[0].includes("\n"),
+    spansParagraphs: match[0].includes("\n"),
   }));
 }

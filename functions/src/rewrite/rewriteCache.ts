@@ -6,6 +6,7 @@ import { randomUUID } from "node:crypto";
 import { setTimeout as sleep } from "node:timers/promises";
 import { z } from "zod";
 import type { ServerContext } from "../context";
+import { describeError, getErrorCode } from "../http/describeError";
 import type { CacheEntry } from "./cacheEntry";
 
 /** A document holds `leaseId` while one request generates the rewrite, and then `content`. */
@@ -15,14 +16,12 @@ const documentSchema = z.object({
 });
 
 /** Another request wrote or deleted the document first. */
-const conflictErrorSchema = z.object({
-  code: z.literal([
-    GrpcStatus.ALREADY_EXISTS,
-    GrpcStatus.FAILED_PRECONDITION,
-    GrpcStatus.NOT_FOUND,
-    GrpcStatus.ABORTED,
-  ]),
-});
+const CONFLICT_CODES = new Set<unknown>([
+  GrpcStatus.ALREADY_EXISTS,
+  GrpcStatus.FAILED_PRECONDITION,
+  GrpcStatus.NOT_FOUND,
+  GrpcStatus.ABORTED,
+]);
 
 const RENEWALS_PER_LEASE_LIFETIME = 3;
 
@@ -74,7 +73,7 @@ async function acquireLease(
     });
     return true;
   } catch (error) {
-    if (conflictErrorSchema.safeParse(error).success) return false;
+    if (CONFLICT_CODES.has(getErrorCode(error))) return false;
     throw error;
   }
 }
@@ -93,7 +92,7 @@ function holdLease(context: ServerContext, entry: CacheEntry, leaseId: string): 
           fields && { ...fields, ...entry.ownership, deleteAt: computeExpiry(context, lifetimeMs) },
         ),
       )
-      .catch((error: unknown) => logger.warn("Rewrite cache write failed", error));
+      .catch((error: unknown) => logger.warn("Rewrite cache write failed", describeError(error)));
     return lastWrite;
   }
 
