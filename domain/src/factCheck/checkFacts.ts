@@ -1,6 +1,6 @@
 import { analyzeText } from "./analysis/analyzeText";
 import { deduplicateBy } from "./analysis/collections";
-import { listFacts } from "./listFacts";
+import { listFacts } from "./facts/listFacts";
 import { checkAdditions } from "./rules/additions";
 import { checkBounds } from "./rules/bounds";
 import { checkContrasts } from "./rules/contrasts";
@@ -12,6 +12,7 @@ import { checkNumbers } from "./rules/numbers";
 import { checkOutcomes } from "./rules/outcomes";
 import { checkQuotations } from "./rules/quotations";
 import { checkReassurance } from "./rules/reassurance";
+import { checkRoles } from "./rules/roles";
 import type { Rule } from "./rules/rule";
 import { checkSwaps } from "./rules/swaps";
 import { checkUnits } from "./rules/units";
@@ -25,6 +26,7 @@ const RULES: Record<string, Rule> = {
   dates: checkDates,
   quotations: checkQuotations,
   swaps: checkSwaps,
+  roles: checkRoles,
   outcomes: checkOutcomes,
   negation: checkNegation,
   hedges: checkHedges,

@@ -1,28 +1,26 @@
+import { COUNTED_WORDS, PLURAL_WORDS } from "../vocabulary/numbers";
 import { getSourceText, type AnalyzedText } from "./analyzeText";
 import type { Quantity } from "./extractQuantities";
-import { isAttached, isCapitalized, type Token, type TokenRange } from "./tokenize";
+import { isAttached, type Token, type TokenRange } from "./tokenize";
 
 const MAX_JOINED_TOKEN_COUNT = 6;
-const MAX_NOUN_PHRASE_LENGTH = 3;
+const MAX_NOUN_PHRASE_LENGTH = 4;
 
 /** Whether `token` forms one written word with the token before it, as in "G7" or "4-1". */
 function isJoined(token: Token | undefined): boolean {
   return token !== undefined && token.index > 0 && /^[-–/]?$/.test(token.gap);
 }
 
-function isPlural({ key }: Token): boolean {
-  return /[^su]s$|^(?:people|men|women|children|staff|police)$/.test(key);
-}
-
 /** Counts the words that say what is counted: 2 in "12 fire engines arrived", 1 in "40 killed". */
 function countNounWords(tokens: readonly Token[], startIndex: number): number {
-  const words: Token[] = [];
   for (const token of tokens.slice(startIndex, startIndex + MAX_NOUN_PHRASE_LENGTH)) {
-    if (!isAttached(token) || !token.isContentWord) break;
-    words.push(token);
-    if (isPlural(token)) return words.length;
+    const wordCount = token.index - startIndex + 1;
+    if (!isAttached(token)) return 0;
+    if (PLURAL_WORDS.has(token.key) || COUNTED_WORDS.has(token.key)) return wordCount;
+    if (token.isContentWord && /[^su]s$/.test(token.key)) return wordCount;
+    if (!token.isContentWord && !(token.key === "of" && wordCount === 1)) return 0;
   }
-  return words[0] && !isCapitalized(words[0]) && !isJoined(tokens[startIndex + 1]) ? 1 : 0;
+  return 0;
 }
 
 export function isYear({ number, unit, scale }: Quantity, tokens: readonly Token[]): boolean {
@@ -30,27 +28,27 @@ export function isYear({ number, unit, scale }: Quantity, tokens: readonly Token
   return unit === undefined && scale === 1 && /^(?:1[5-9]|20)\d\d$/.test(text);
 }
 
-/** Extends `quantity` to the phrase that a reader would recognise: "at least 4,200 homes". */
-export function getQuantityPhrase({ tokens }: AnalyzedText, quantity: Quantity): TokenRange {
-  let { startIndex, endIndex } = quantity;
+function extendOverJoinedTokens(tokens: readonly Token[], range: TokenRange): TokenRange {
+  let { startIndex, endIndex } = range;
   const minStartIndex = startIndex - MAX_JOINED_TOKEN_COUNT;
   const maxEndIndex = endIndex + MAX_JOINED_TOKEN_COUNT;
   while (startIndex > minStartIndex && isJoined(tokens[startIndex])) startIndex--;
   while (endIndex < maxEndIndex && isJoined(tokens[endIndex])) endIndex++;
-  const isBareCount =
-    quantity.unit === undefined &&
-    startIndex === quantity.startIndex &&
-    endIndex === quantity.endIndex &&
-    !isYear(quantity, tokens);
-  if (isBareCount) {
-    const hasOf = quantity.number.form === "vague" && tokens[endIndex]?.key === "of";
-    const nounIndex = endIndex + (hasOf ? 1 : 0);
-    const nounWordCount = countNounWords(tokens, nounIndex);
-    if (nounWordCount > 0) endIndex = nounIndex + nounWordCount;
-  }
-  if (quantity.ratePeriod && endIndex === quantity.endIndex) {
+  return { startIndex, endIndex };
+}
+
+/** Extends `quantity` to the phrase that a reader would recognise: "at least 4,200 homes". */
+export function getQuantityPhrase({ tokens }: AnalyzedText, quantity: Quantity): TokenRange {
+  let { startIndex, endIndex } = extendOverJoinedTokens(tokens, quantity);
+  const isWholeWord = startIndex === quantity.startIndex && endIndex === quantity.endIndex;
+  if (isWholeWord && quantity.ratePeriod) {
     endIndex += tokens[endIndex]?.isContentWord ? 1 : 2;
+  } else if (isWholeWord && quantity.number.form === "ordinal") {
+    if (tokens[endIndex]?.isContentWord && isAttached(tokens[endIndex])) endIndex++;
+  } else if (isWholeWord && quantity.unit === undefined && !isYear(quantity, tokens)) {
+    endIndex += countNounWords(tokens, endIndex);
   }
+  if (tokens[startIndex - 1]?.key === "aged") startIndex--;
   const { bound } = quantity;
   if (!bound || bound.isAmbiguous) return { startIndex, endIndex };
   return {

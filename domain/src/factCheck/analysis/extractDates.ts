@@ -3,17 +3,22 @@ import {
   MONTHS,
   MONTH_PREFIXES,
   RELATIVE_DATES,
+  RELATIVE_DATE_PARAPHRASES,
   WEEKDAYS,
 } from "../vocabulary/dates";
 import { findPhrases, indexPhrases, type PhraseMatch } from "./phrases";
 import { isCapitalized, type Token } from "./tokenize";
 
 /** A weekday, month or relative date. Days, years and times are quantities. */
-export type DateMention = PhraseMatch<string>;
+export interface DateMention extends PhraseMatch<string> {
+  /** True for a paraphrase such as "the year before", which a rewrite need not keep. */
+  isOptional: boolean;
+}
 
-const DATE_INDEX = indexPhrases(Object.entries({ ...WEEKDAYS, ...MONTHS, ...RELATIVE_DATES }));
+const DATE_INDEX = indexPhrases([...Object.entries({ ...WEEKDAYS, ...MONTHS }), ...RELATIVE_DATES]);
+const PARAPHRASE_INDEX = indexPhrases(RELATIVE_DATE_PARAPHRASES);
 
-function isDate(tokens: readonly Token[], { startIndex }: DateMention): boolean {
+function isDate(tokens: readonly Token[], { startIndex }: PhraseMatch<string>): boolean {
   const token = tokens[startIndex];
   if (!token || !AMBIGUOUS_MONTHS.has(token.key)) return true;
   const previous = tokens[startIndex - 1];
@@ -25,5 +30,9 @@ function isDate(tokens: readonly Token[], { startIndex }: DateMention): boolean 
 }
 
 export function extractDates(tokens: readonly Token[]): DateMention[] {
-  return findPhrases(tokens, DATE_INDEX).filter((match) => isDate(tokens, match));
+  const dates = findPhrases(tokens, DATE_INDEX).filter((match) => isDate(tokens, match));
+  return [
+    ...dates.map((match) => ({ ...match, isOptional: false })),
+    ...findPhrases(tokens, PARAPHRASE_INDEX).map((match) => ({ ...match, isOptional: true })),
+  ];
 }

@@ -23,7 +23,7 @@ export interface Name extends TokenRange {
 }
 
 const PLACE_INDEX = indexPhrases(PLACES.map((aliases) => [aliases, aliases] as const));
-const MIN_TITLE_CASE_WORD_COUNT = 3;
+const MIN_TITLE_CASE_WORD_COUNT = 2;
 
 /** Maps the index of each token within a known place to an identifier of that place. */
 export function findPlaces(tokens: readonly Token[]): Map<number, string> {
@@ -43,13 +43,13 @@ export function isUppercase(token: Token): boolean {
 }
 
 function isTitleCase(sentence: readonly Token[]): boolean {
+  // The second part of "Break-in" or "3bn" stays lowercase in Title Case.
   const words = sentence.filter(
-    (token) => token.type === "word" && !MINOR_WORDS.has(token.key) && /\s|^$/.test(token.gap),
+    ({ type, key, gap, index }) =>
+      type === "word" && !MINOR_WORDS.has(key) && (index === 0 || /\s/.test(gap)),
   );
-  const spacedWords = words.filter((word) => word.gap !== "" || word.index === 0);
   return (
-    spacedWords.length >= MIN_TITLE_CASE_WORD_COUNT &&
-    spacedWords.every((word) => /\p{Lu}/u.test(word.text))
+    words.length >= MIN_TITLE_CASE_WORD_COUNT && words.every((word) => /\p{Lu}/u.test(word.text))
   );
 }
 
@@ -61,7 +61,9 @@ function isAcronym(token: Token): boolean {
 
 /** Whether the position of `token` would capitalise any word, as at the start of a sentence. */
 function isInitial(token: Token, previous: Token | undefined): boolean {
-  if (previous?.sentenceIndex !== token.sentenceIndex || previous.text.endsWith(".")) return true;
+  if (previous?.sentenceIndex !== token.sentenceIndex) return true;
+  // The dot of "U.S." may also end a sentence: "in the U.S. Officials said".
+  if (previous.text.endsWith(".") && (token.key.endsWith("s") || isDescriptor(token))) return true;
   return /[:"“‘«(—–|•*[]| ['-]|[^\p{P}\s\p{L}]/u.test(token.gap);
 }
 

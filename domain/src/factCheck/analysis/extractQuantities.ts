@@ -4,7 +4,7 @@ import {
   BOUNDS_BEFORE,
   BOUND_FILLERS,
   CLOCK_UNITS,
-  COUNTED_AFTER_ONE,
+  COUNTED_WORDS,
   CURRENCIES,
   DURATION_UNITS,
   MEASUREMENT_UNITS,
@@ -86,7 +86,7 @@ function readRatePeriod(tokens: readonly Token[], index: number): string | undef
 
 function isOptionalNumber({ form, value }: ParsedNumber, nextKey: string): boolean {
   if (form === "ordinal") return value <= 2 && !RANKED_NOUNS.has(nextKey);
-  if (form === "cardinal") return value <= 1 && !COUNTED_AFTER_ONE.has(nextKey);
+  if (form === "cardinal") return value <= 1 && !COUNTED_WORDS.has(nextKey);
   return form === "implied";
 }
 

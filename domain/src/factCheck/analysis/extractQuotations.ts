@@ -50,7 +50,7 @@ export function extractQuotations(source: string, tokens: readonly Token[]): Quo
   }
   return findQuotedOffsets(source)
     .map(([startOffset, endOffset]) => ({
-      text: source.slice(startOffset, endOffset).trim().replace(/,$/, ""),
+      text: source.slice(startOffset, endOffset).trim().replace(/[,.]$/, ""),
       startIndex: advanceTo(startOffset),
       endIndex: advanceTo(endOffset),
     }))

@@ -9,6 +9,7 @@ type Role = keyof QualifierVocabulary;
 export interface QualifiedText {
   text: AnalyzedText;
   markers: PhraseMatch<Role>[];
+  equivalents: PhraseMatch<Role>[];
   /** The first token index of every marker, equivalent and idiom. */
   qualifierIndexes: ReadonlySet<number>;
 }
@@ -39,6 +40,7 @@ export function findQualifiers(text: AnalyzedText, index: PhraseIndex<Role>): Qu
     text,
     qualifierIndexes: new Set(qualifiers.map(({ startIndex }) => startIndex)),
     markers: qualifiers.filter(({ label }) => label === "markers"),
+    equivalents: qualifiers.filter(({ label }) => label === "equivalents"),
   };
 }
 

@@ -33,7 +33,7 @@ export interface TokenRange {
 const NUMBER = /((?:(?<![^\s(])[-−])?(?:(?<![^\s($£€])\.)?\p{N}+(?:[.,:]\p{N}+)*)/u;
 const DOTTED_ACRONYM = /(?:\p{L}\.){1,6}\p{L}(?![\p{L}\p{M}])\.?/u;
 const WORD = /\p{L}[\p{L}\p{M}]*(?:['’]\p{L}+){0,3}/u;
-const SYMBOL = /([\p{Sc}%°+])/u;
+const SYMBOL = /([\p{Sc}%°+~])/u;
 const TOKEN = new RegExp(
   [NUMBER, DOTTED_ACRONYM, WORD, SYMBOL].map((pattern) => pattern.source).join("|"),
   "gu",

@@ -12,6 +12,8 @@ interface Term extends PhraseMatch<number> {
 
 const CONTEXT_RADIUS = 3;
 const MIN_SHARED_FEATURE_COUNT = 3;
+/** How many more features a different meaning must share than the same meaning does. */
+const SAME_MEANING_BONUS = 0.5;
 /** Bounds the work for a contrast that a long text uses many times. */
 const MAX_CANDIDATE_COUNT = 30;
 
@@ -44,12 +46,13 @@ function countShared(term: Term, other: Term): number {
   return term.context.filter((feature) => other.context.includes(feature)).length;
 }
 
-/** Returns the term with the most similar context. A tie goes to the same meaning. */
+/** Returns the term with the most similar context.  */
 function findCounterpart(term: Term, candidates: readonly Term[]): Term | undefined {
   let best: Term | undefined;
   let bestScore = 0;
   for (const candidate of candidates) {
-    const score = countShared(term, candidate) + (candidate.label === term.label ? 0.5 : 0);
+    const score =
+      countShared(term, candidate) + (candidate.label === term.label ? SAME_MEANING_BONUS : 0);
     if (score > bestScore) [best, bestScore] = [candidate, score];
   }
   return bestScore >= MIN_SHARED_FEATURE_COUNT ? best : undefined;

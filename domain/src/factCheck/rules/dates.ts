@@ -5,7 +5,7 @@ function findUnmatchedDates(source: AnalyzedText, target: AnalyzedText): string[
   const targetLabels = new Set(target.dates.map((date) => date.label));
   return (
     source.dates
-      .filter(({ label }) => !targetLabels.has(label))
+      .filter(({ label, isOptional }) => !isOptional && !targetLabels.has(label))
       // "May" can lose the context that marked it as a month: "in May" becomes "the May vote".
       .filter(
         ({ label }) => !target.tokensByStem.get(label)?.some(({ text }) => /^[A-Z]/.test(text)),

@@ -1,64 +1,94 @@
 import { getNeighbors, getSourceText, type AnalyzedText } from "../analysis/analyzeText";
 import { groupBy } from "../analysis/collections";
 import { describeQuantity } from "../analysis/describeQuantity";
+import type { Quantity } from "../analysis/extractQuantities";
 import { findOutcomes } from "../analysis/findOutcomes";
-import { findPhrases, indexPhrases } from "../analysis/phrases";
+import { findPhrases, indexPhrases, type PhraseMatch } from "../analysis/phrases";
+import { isAttached, type Token } from "../analysis/tokenize";
 import { OUTCOMES } from "../vocabulary/outcomes";
-import { compareBothWays, type Finding } from "./rule";
+import { toFindings, type Finding } from "./rule";
+
+type Certainty = "definite" | "possible";
 
 const EXPRESSION_INDEXES = new Map(
-  Object.entries(OUTCOMES).map(([name, { definite, possible }]) => [
-    name,
-    indexPhrases([[name, `${definite}, ${possible}`]]),
+  Object.entries(OUTCOMES).map(([outcome, { definite, possible }]) => [
+    outcome,
+    indexPhrases<Certainty>([
+      ["definite", definite],
+      ["possible", possible],
+    ]),
   ]),
 );
-const COUNT_CONTEXT_RADIUS = 6;
+const COUNT_CONTEXT_RADIUS = 7;
 
-/** Returns the indexes of the sentences that may express `outcome`. */
-function findExpressingSentences(
-  { tokens }: AnalyzedText,
-  outcome: string,
-): Set<number | undefined> {
+function findExpressions({ tokens }: AnalyzedText, outcome: string): PhraseMatch<Certainty>[] {
   const index = EXPRESSION_INDEXES.get(outcome);
-  const matches = index ? findPhrases(tokens, index) : [];
-  return new Set(matches.map(({ startIndex }) => tokens[startIndex]?.sentenceIndex));
+  return index ? findPhrases(tokens, index) : [];
 }
 
-/** Returns the counts, such as "40" in "40 killed", that `target` states without their outcome. */
-function findDetachedCounts(
-  source: AnalyzedText,
-  target: AnalyzedText,
-  outcomeIndexes: ReadonlySet<number>,
-  targetSentences: ReadonlySet<number | undefined>,
-): string[] {
-  return [...source.quantitiesByKey].flatMap(([key, quantities]) => {
-    const count = quantities.find(
-      (quantity) =>
-        !quantity.isOptional &&
-        quantity.unit === undefined &&
-        getNeighbors(source, quantity, COUNT_CONTEXT_RADIUS, "clauseIndex").some(({ index }) =>
-          outcomeIndexes.has(index),
-        ),
-    );
-    const isDetached = target.quantitiesByKey
-      .get(key)
-      ?.every(({ startIndex }) => !targetSentences.has(target.tokens[startIndex]?.sentenceIndex));
-    return count && isDetached ? [describeQuantity(source, count)] : [];
+/**
+ * Returns the words of `rewrite` that can stand for `outcome`. An ambiguous word counts only when
+ * it is new, because "victims" does not replace "killed" in "the victims were killed".
+ */
+function findReplacements(original: AnalyzedText, rewrite: AnalyzedText, outcome: string): Token[] {
+  const existingStems = new Set(
+    findExpressions(original, outcome)
+      .filter(({ label }) => label === "possible")
+      .map(({ startIndex }) => original.tokens[startIndex]?.stem),
+  );
+  return findExpressions(rewrite, outcome).flatMap(({ label, startIndex }) => {
+    const token = rewrite.tokens[startIndex];
+    return token && (label === "definite" || !existingStems.has(token.stem)) ? [token] : [];
   });
 }
 
-function findUnmatchedOutcomes(source: AnalyzedText, target: AnalyzedText): string[] {
-  return [...groupBy(findOutcomes(source), (match) => match.label)].flatMap(
-    ([outcome, matches]) => {
-      const targetSentences = findExpressingSentences(target, outcome);
-      if (targetSentences.size === 0) return matches.map((match) => getSourceText(source, match));
-      const outcomeIndexes = new Set(matches.map((match) => match.startIndex));
-      return findDetachedCounts(source, target, outcomeIndexes, targetSentences);
-    },
-  );
+/** Returns the counts, such as "40" in "40 killed", that the rewrite gives another predicate. */
+function findDetachedCounts(
+  original: AnalyzedText,
+  rewrite: AnalyzedText,
+  statements: readonly PhraseMatch<string>[],
+  replacements: readonly Token[],
+): Quantity[] {
+  const statementIndexes = new Set(statements.map((statement) => statement.startIndex));
+  const sentenceIndexes = new Set(replacements.map((token) => token.sentenceIndex));
+
+  function countsOutcome(quantity: Quantity): boolean {
+    if (quantity.isOptional || quantity.unit !== undefined) return false;
+    const neighbors = getNeighbors(original, quantity, COUNT_CONTEXT_RADIUS, "clauseIndex");
+    return neighbors.some(({ index }) => statementIndexes.has(index));
+  }
+  // A count that ends its clause, as in "some reports say 200", leaves the outcome implied.
+  function isDetached({ endIndex }: Quantity): boolean {
+    const next = rewrite.tokens[endIndex];
+    return isAttached(next) && !sentenceIndexes.has(next.sentenceIndex);
+  }
+
+  return [...original.quantitiesByKey].flatMap(([key, quantities]) => {
+    const count = quantities.find(countsOutcome);
+    return count && rewrite.quantitiesByKey.get(key)?.every(isDetached) ? [count] : [];
+  });
+}
+
+function findSoftened(original: AnalyzedText, rewrite: AnalyzedText): string[] {
+  const statementsByOutcome = groupBy(findOutcomes(original), (statement) => statement.label);
+  return [...statementsByOutcome].flatMap(([outcome, statements]) => {
+    const replacements = findReplacements(original, rewrite, outcome);
+    if (replacements.length === 0) return statements.map((range) => getSourceText(original, range));
+    const counts = findDetachedCounts(original, rewrite, statements, replacements);
+    return counts.map((count) => describeQuantity(original, count));
+  });
+}
+
+function findInvented(original: AnalyzedText, rewrite: AnalyzedText): string[] {
+  return [...groupBy(findOutcomes(rewrite), (statement) => statement.label)]
+    .filter(([outcome]) => findExpressions(original, outcome).length === 0)
+    .flatMap(([, statements]) => statements.map((range) => getSourceText(rewrite, range)));
 }
 
 /** What happened to people is neither softened nor invented: "40 killed" is not "40 affected". */
 export function checkOutcomes(original: AnalyzedText, rewrite: AnalyzedText): Finding[] {
-  return compareBothWays(original, rewrite, findUnmatchedOutcomes);
+  return [
+    ...toFindings("missing", findSoftened(original, rewrite)),
+    ...toFindings("added", findInvented(original, rewrite)),
+  ];
 }

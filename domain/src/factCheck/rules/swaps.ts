@@ -38,7 +38,7 @@ function getValueMentions(text: AnalyzedText): Mention[] {
       .map((quantity) => ({
         key: quantity.key,
         text: describeQuantity(text, quantity),
-        features: getFeatures(quantity),
+        features: [...getFeatures(quantity), ...(quantity.ratePeriod ? [quantity.ratePeriod] : [])],
       })),
     ...text.dates.map((date) => ({
       key: date.label,
@@ -49,7 +49,7 @@ function getValueMentions(text: AnalyzedText): Mention[] {
 }
 
 /** A name's role shows in the adjacent words and their side: "X sued" is not "sued X". */
-function getNameMentions(text: AnalyzedText): Mention[] {
+function getNameMentions(text: AnalyzedText, keysByWord: ReadonlyMap<string, string>): Mention[] {
   return text.names.flatMap((name) => {
     const [previous, next] = [text.tokens[name.startIndex - 1], text.tokens[name.endIndex]];
     // The members of a list may change places.
@@ -63,9 +63,21 @@ function getNameMentions(text: AnalyzedText): Mention[] {
       ...(before.length === 2 ? [`${before.map((token) => token.stem).join(" ")} _`] : []),
       ...(after.length === 2 ? [`_ ${after.map((token) => token.stem).join(" ")}`] : []),
     ];
-    const key = text.tokens[name.endIndex - 1]?.key ?? "";
+    const key = keysByWord.get(text.tokens[name.endIndex - 1]?.key ?? "");
+    if (key === undefined) return [];
     return [{ key, text: getSourceText(text, name), features }];
   });
+}
+
+/** Maps each word of a name to the longest name that has it, so "Ford" is "Ford Motor Company". */
+function getNameKeys(text: AnalyzedText): Map<string, string> {
+  const shortestFirst = [...text.names].sort((a, b) => a.words.length - b.words.length);
+  return new Map(
+    shortestFirst.flatMap((name) => {
+      const key = getSourceText(text, name);
+      return name.words.map((word) => [word.key, key] as const);
+    }),
+  );
 }
 
 /** Maps each feature to the one key that has it. A shared feature maps to undefined. */
@@ -97,8 +109,9 @@ function findSwapped(before: readonly Mention[], after: readonly Mention[]): str
 
 /** Two numbers, dates or names do not trade places, as in "3 dead, 12 hurt" and "12 dead, 3 hurt". */
 export function checkSwaps(original: AnalyzedText, rewrite: AnalyzedText): Finding[] {
+  const nameKeys = getNameKeys(original);
   return toFindings("changed", [
     ...findSwapped(getValueMentions(original), getValueMentions(rewrite)),
-    ...findSwapped(getNameMentions(original), getNameMentions(rewrite)),
+    ...findSwapped(getNameMentions(original, nameKeys), getNameMentions(rewrite, nameKeys)),
   ]);
 }

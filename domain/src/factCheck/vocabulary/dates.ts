@@ -33,22 +33,25 @@ export const MONTH_PREFIXES = parseSet(`in, on, of, since, until, till, by, from
 
 const PERIODS = ["week", "weekend", "month", "quarter", "year", "season", "summer", "winter"];
 
-export const RELATIVE_DATES: Record<string, string> = {
-  yesterday: `yesterday, last night`,
-  today: `today, tonight, this morning, this afternoon, this evening`,
-  tomorrow: `tomorrow`,
-  ...Object.fromEntries(
-    PERIODS.flatMap((period) => [
-      [
-        `last ${period}`,
-        `last ${period}, previous ${period}, prior ${period}, past ${period}, preceding ${period},
-        ${period} ago, ${period} earlier, ${period} before, ${period} prior`,
-      ],
-      [`this ${period}`, `this ${period}, current ${period}`],
-      [
-        `next ${period}`,
-        `next ${period}, following ${period}, coming ${period}, ${period} later, ${period} ahead`,
-      ],
+export const RELATIVE_DATES: [label: string, phrases: string][] = [
+  ["yesterday", `yesterday, last night`],
+  ["today", `today, tonight, this morning, this afternoon, this evening`],
+  ["tomorrow", `tomorrow`],
+  ...PERIODS.flatMap((period) =>
+    ["last", "this", "next"].map((word): [string, string] => [
+      `${word} ${period}`,
+      `${word} ${period}`,
     ]),
   ),
-};
+];
+
+/** Phrases that can replace a relative date, but may also count from another event. */
+export const RELATIVE_DATE_PARAPHRASES = PERIODS.flatMap((period): [string, string][] => [
+  [
+    `last ${period}`,
+    `previous ${period}, prior ${period}, past ${period}, ${period} ago, ${period} earlier,
+    ${period} before`,
+  ],
+  [`this ${period}`, `current ${period}`],
+  [`next ${period}`, `following ${period}, coming ${period}, ${period} later, ${period} ahead`],
+]);

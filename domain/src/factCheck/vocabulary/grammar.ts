@@ -23,6 +23,12 @@ export const CLAUSE_CONJUNCTIONS = parseSet(`and, but, while, whereas, although,
 
 export const COORDINATORS = parseSet(`and, or, nor, with, vs, v, versus`);
 
+export const DETERMINERS = parseSet(`a, an, the, this, that, its, our, their, his, her, any`);
+
+/** Verbs whose subject and object can change places. */
+export const SYMMETRIC_VERBS = parseSet(`meet, meets, met, marry, marries, married, play, plays,
+  played, face, faces, faced, borders, said, says`);
+
 /** Capitalised words whose full stop does not end a sentence. */
 export const ABBREVIATIONS = parseSet(`mr, mrs, ms, dr, prof, st, mt, ft, gov, sen, rep, gen, lt,
   col, sgt, capt, cpl, maj, adm, det, insp, supt, rev, no, rs, jan, feb, mar, apr, jun, jul, aug,

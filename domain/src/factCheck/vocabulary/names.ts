@@ -37,6 +37,7 @@ export const PRONOUNCEABLE_ACRONYMS = parseSet(`us, nasa, nato, fifa, uefa, opec
 
 /** Irregular or abbreviated spellings of a word within a name. */
 export const NAME_VARIANTS = parseVariants(`saint st, mount mt, fort ft, centre center,
+  north northern, south southern, east eastern, west western,
   defence defense, organisation organization, labour labor, harbour harbor, department dept`);
 
 /** Places, each with its aliases and demonyms. These are names in any position. */
@@ -62,7 +63,7 @@ export const PLACES = [
     pakistan pakistani*; palestine palestinian*; peru peruvian*; philippines philippine filipino*;
     poland polish; portugal portuguese; qatar qatari*; romania romanian*; russia russian*;
     scotland scottish scot scots; serbia serbian*; singapore singaporean*; somalia somali*;
-    spain spanish spaniard*; sudan sudanese; sweden swedish; switzerland swiss; syria syrian*;
+    spain spanish spaniard*; sudan sudanese; sweden swedish swede*; antarctica antarctic; switzerland swiss; syria syrian*;
     taiwan taiwanese; thailand thai; turkey turkiye turkish; uganda ugandan*; ukraine ukrainian*;
     venezuela venezuelan*; vietnam vietnamese; wales welsh; yemen yemeni*; zimbabwe zimbabwean*;
     london londoner*; paris parisian*; berlin; moscow; beijing; tokyo; delhi; sydney; kyiv kiev;

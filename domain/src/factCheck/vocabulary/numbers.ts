@@ -47,9 +47,13 @@ export const SCALE_LETTERS: ReadonlyMap<string, number> = new Map(
 
 export const VAGUE_MAGNITUDES = parseSet(`tens, dozens, hundreds, thousands, millions, billions`);
 
-/** Words after which "one" is a count and not a pronoun. */
-export const COUNTED_AFTER_ONE = parseSet(`person, man, woman, child, dead, killed, died, injured,
+/** Words that show the number before them to be a count, even when it is "one". */
+export const COUNTED_WORDS = parseSet(`person, man, woman, child, dead, killed, died, injured,
   wounded, missing, death, arrested`);
+
+/** Plurals that do not end in "s", or that are function words. */
+export const PLURAL_WORDS = parseSet(`people, men, women, children, staff, police, crew, personnel,
+  aircraft, others, cattle, sheep, fish`);
 
 /** Words after which "first" and "second" are ranks and not adverbs or units. */
 export const RANKED_NOUNS = parseSet(`quarter, half, round, place, degree, term, floor, period`);
@@ -77,6 +81,7 @@ export const DURATION_UNITS = {
 export const CLOCK_UNITS = {
   am: `am, in the morning`,
   pm: `pm, in the afternoon, in the evening`,
+  utc: `utc, gmt`,
 };
 
 export const MEASUREMENT_UNITS = {
@@ -129,7 +134,7 @@ export const BOUNDS_BEFORE: [Bound, string][] = [
   [
     "minimum",
     `at least, more than, over, above, upwards of, upward of, in excess of, exceed*, surpass*,
-    topped, topping, tops, minimum of, no fewer than, no less than, not less than, greater than,
+    topped, topping, tops, passed, past, minimum of, no fewer than, no less than, not less than, greater than,
     higher than, longer than, older than, beyond`,
   ],
   [
@@ -137,8 +142,12 @@ export const BOUNDS_BEFORE: [Bound, string][] = [
     `up to, at most, as many as, as much as, as high as, as long as, less than, fewer than, under,
     below, no more than, not more than, maximum of, lower than, younger than, within`,
   ],
-  ["nearly", `nearly, almost, close to, just under, just short of, just shy of, approaching`],
-  ["approximate", `about, around, roughly, approximately, estimated, estimated at, some, circa`],
+  [
+    "nearly",
+    `nearly, almost, close to, just under, just short of, just shy of, approaching,
+    virtually, practically`,
+  ],
+  ["approximate", `about, around, roughly, approximately, estimated, estimated at, some, circa, ~`],
   ["exact", `exactly, precisely`],
 ];
 
@@ -150,7 +159,7 @@ export const BOUNDS_AFTER: [Bound, string][] = [
 
 /** Bounds that are also ordinary prepositions or verbs, as in "over three days". */
 export const AMBIGUOUS_BOUNDS = parseSet(`over, under, above, below, within, beyond, some, plus,
-  topped, topping, tops, approaching`);
+  topped, topping, tops, passed, past, approaching`);
 
 /** Words that may stand between a bound and its number: "up to an additional 15". */
 export const BOUND_FILLERS = parseSet(`a, an, the, another, additional, extra, further, staggering,

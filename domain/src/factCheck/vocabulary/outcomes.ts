@@ -1,3 +1,5 @@
+import { parseSet } from "./parseList";
+
 interface OutcomeVocabulary {
   /** Phrases that state the outcome, so the other text must state it too. */
   definite: string;
@@ -7,11 +9,11 @@ interface OutcomeVocabulary {
 
 export const OUTCOMES: Record<string, OutcomeVocabulary> = {
   death: {
-    definite: `kill*, die*, dead, death*, fatal, fatally, fatality*, murder*, perish*, slain,
+    definite: `kill*, die*, dead, deadly, deadliest, death*, fatal, fatally, fatality*, murder*, perish*, slain,
       drown*, assassinate*, assassination*, homicide*, manslaughter, suicide*, lose* their life*,
       lose* his life, lose* her life, lives lost, lives were lost, loss of life, pass* away`,
-    possible: `deadly, deadliest, lethal, massacre*, slaughter*, execute*, execution*, killer*,
-      murderer*, body*, remains, life*, toll, passing, demise, late, funeral*, mourn*, casualty*,
+    possible: `lethal, massacre*, slaughter*, execute*, execution*, killer*,
+      murderer*, body*, remains, lives, life lost, cost* a life, toll, passing, demise, the late, funeral*, mourn*, casualty*,
       not survive, deceased, mortality, gunned down, bloodbath, carnage, victim*, loss of`,
   },
   injury: {
@@ -56,7 +58,7 @@ export const OUTCOMES: Record<string, OutcomeVocabulary> = {
   },
   jobLoss: {
     definite: `layoff*, laid off, lay* off, sacked, redundancies, made redundant, job cuts,
-      job losses, lose* their job*, lose* his job, lose* her job`,
+      job losses, no longer have a job, lose* their job*, lose* his job, lose* her job`,
     possible: `fire*, sack*, dismiss*, dismissal*, axe*, let go, job*, cut*, redundancy, oust*,
       remove*, eliminate*, out of work`,
   },
@@ -70,6 +72,11 @@ export const OUTCOMES: Record<string, OutcomeVocabulary> = {
 export const OUTCOME_IDIOMS = `dead heat, dead end, dead last, dead wrong, dead set, dead of night,
   dead in the water, drop dead, death spiral, death knell, death blow, death trap, death stare,
   scared to death, bored to death, kiss of death, sudden death, die* down, die* out, die hard,
-  dying to, to die for, kill* off, kill* time, kill* it, kill* the bill, kill* the deal,
-  kill* the plan, make* a killing, drown* out, drown* in debt, fatal flaw, fatal blow,
+  dying to, to die for, kill* off, kill* time, kill* it,  make* a killing, drown* out, drown* in debt, fatal flaw, fatal blow,
   insult to injury, injury time, guilty pleasure*, feel* guilty, cardiac arrest`;
+
+/** Things that are "killed" or "dead" only figuratively. */
+export const FIGURATIVE_VICTIMS = parseSet(`bill, plan, plans, deal, proposal, project, scheme, law,
+  measure, policy, merger, talks, idea, dream, dreams, hope, hopes, chances, career, mood, momentum,
+  business, businesses, industry, economy, market, trade, jobs, growth, competition, street, game,
+  story, rumours, rumors, app, product, feature, service, engine, battery, power, lights`);

@@ -13,7 +13,7 @@ export const NEGATION: QualifierVocabulary = {
   equivalents: `nor, without, non, hardly, barely, scarcely, rarely, little, few, lack*, absence,
     absent, deny*, denial, refuse*, refusal, decline*, fail*, failure, reject*, dismiss*, rule* out,
     stop*, prevent*, avoid*, ban*, bar*, block*, ignore*, skip*, miss*, lose*, cease*, halt*,
-    yet to, still to, anything but, far from, short of, rather than, instead of, free of, zero,
+    yet to, still to, anything but, far from, short of, rather than, instead of, free of, less than, zero,
     only, nowhere, impossible, unable, unlikely, unclear, unknown, uncertain, unhurt, unharmed,
     uninjured, unchanged, unaffected, unavailable, unaware, unwilling, unconfirmed, undisclosed,
     unnamed, unidentified, unexplained, unanswered, unsuccessful, unsafe, unless, until, pending,
@@ -42,6 +42,6 @@ export const UNCERTAINTY: QualifierVocabulary = {
     project*, forecast*, foresee*, estimate*, believe*, think*, fear*, worry*, concern*, suggest*,
     hint*, imply*, indicate*, signal*, risk*, chance*, threaten*, set to, due, poised, on track,
     on course, plan*, aim*, hope*, able, allow*, if, whether, suspect*, said to, reportedly`,
-  idioms: `could not, could see, could hear, could be seen, could be heard, could only, you may,
+  idioms: `could not, could hardly, could barely, could see, could hear, could be seen, could be heard, could only, you may,
     you might, you could, may as well, might as well`,
 };

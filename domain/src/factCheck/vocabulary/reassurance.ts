@@ -15,19 +15,29 @@ export const REASSURANCES: Record<string, { claims: string; support: string }> =
     support: `safe, safely, safety, safer, danger*, risk*, threat*, harm*, hurt, injure*, injury*,
       unscathed, uninjured, rescue*, casualty*, lasting, secure`,
   },
+  goodHands: {
+    claims: `good hands, safe hands, capable hands, best possible care, best of care`,
+    support: `hands`,
+  },
+  recovery: {
+    claims: `full recovery, recover fully, fully recover*, speedy recovery, recovering well,
+      expected to recover, should recover, will recover, doing well, on the mend`,
+    support: `recover, recovers, recovered, recovering, mend, stable, pull* through, survive*,
+      bounce* back, rebound*, improve*`,
+  },
   control: {
-    claims: `under control, good hands, safe hands, capable hands, well in hand, help is on,
+    claims: `under control, well in hand, help is on,
       well cared for, well looked after, well prepared, being looked after, being cared for,
       everything possible, everything they can, all they can`,
     support: `control*, contain*, care*, prepare*, help*, everything, treat*`,
   },
   goodOutcome: {
-    claims: `full recovery, recover fully, fully recover*, speedy recovery, worst is over,
+    claims: `worst is over,
       worst has passed, worst is behind, back to normal, return* to normal, be fine, be okay, be ok,
       be all right, be alright, all is well, all will be well, turn* out well, work* out fine,
-      will get better, things will, will pass, shall pass, within reach, doing well, on the mend,
+      will get better, things will, will pass, shall pass, within reach,
       blow* over`,
-    support: `recover*, recovery, normal, normality, worst, fine, okay, ok, mend, stable, resume*`,
+    support: `recover*, recovery, normal, normality, worst, fine, okay, ok, resume*`,
   },
   hope: {
     claims: `there is hope, reason* for hope, reason* to hope, reason* to be hopeful, hopefully,
