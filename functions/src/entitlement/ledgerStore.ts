@@ -1,9 +1,9 @@
 import { GrpcStatus, type DocumentReference } from "firebase-admin/firestore";
 import { randomInt } from "node:crypto";
 import { setTimeout } from "node:timers/promises";
-import { z } from "zod";
 import { COLLECTIONS } from "../collections";
 import type { ServerContext } from "../context";
+import { getErrorCode } from "../http/describeError";
 import { HttpError } from "../http/HttpError";
 import type { Reader } from "../http/types";
 import { parseLedger, type Ledger } from "./ledger";
@@ -12,14 +12,12 @@ import { parseLedger, type Ledger } from "./ledger";
 const MAX_WRITE_ATTEMPT_COUNT = 200;
 const MAX_RETRY_DELAY_MS = 100;
 
-const writeConflictSchema = z.object({
-  code: z.literal([
-    GrpcStatus.ABORTED,
-    GrpcStatus.ALREADY_EXISTS,
-    GrpcStatus.FAILED_PRECONDITION,
-    GrpcStatus.NOT_FOUND,
-  ]),
-});
+const WRITE_CONFLICT_CODES = new Set<unknown>([
+  GrpcStatus.ABORTED,
+  GrpcStatus.ALREADY_EXISTS,
+  GrpcStatus.FAILED_PRECONDITION,
+  GrpcStatus.NOT_FOUND,
+]);
 
 export function getLedgerReference(
   context: Pick<ServerContext, "getFirestore">,
@@ -49,11 +47,12 @@ export async function updateLedger(
     const now = context.getCurrentTime();
     const ledger = update(parseLedger(snapshot.data(), now, reader.timeZone), now, snapshot.exists);
     try {
-      if (snapshot.exists) await reference.update(ledger, { lastUpdateTime: snapshot.updateTime });
+      if (snapshot.exists)
+        await reference.update({ ...ledger }, { lastUpdateTime: snapshot.updateTime });
       else await reference.create(ledger);
       return { ledger, isCreated: !snapshot.exists };
     } catch (error) {
-      if (!writeConflictSchema.safeParse(error).success) throw error;
+      if (!WRITE_CONFLICT_CODES.has(getErrorCode(error))) throw error;
       await setTimeout(randomInt(MAX_RETRY_DELAY_MS));
     }
   }

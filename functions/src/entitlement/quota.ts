@@ -1,8 +1,8 @@
 import type { Entitlement, QuotaKind } from "@softspoken/domain";
-import { FirebaseAuthError } from "firebase-admin/auth";
 import { randomUUID } from "node:crypto";
 import type { ServerContext } from "../context";
 import { computeHmac } from "../hashing";
+import { getErrorCode } from "../http/describeError";
 import { HttpError } from "../http/HttpError";
 import type { Reader } from "../http/types";
 import { toEntitlement, type Ledger } from "./ledger";
@@ -82,6 +82,6 @@ async function isAccountDeleted(context: ServerContext, uid: string): Promise<bo
     return false;
   } catch (error) {
     // An Auth outage must not discard a finished generation or its charge.
-    return error instanceof FirebaseAuthError && error.code === "auth/user-not-found";
+    return getErrorCode(error) === "auth/user-not-found";
   }
 }

@@ -1,4 +1,5 @@
 import type { NarratorId } from "@softspoken/domain";
+import { logger } from "firebase-functions/logger";
 import pLimit from "p-limit";
 import type { SpeechSynthesizer } from "../adapters";
 import { HttpError } from "../http/HttpError";
@@ -30,9 +31,11 @@ export async function synthesizeNarration(
   try {
     return joinMp3(await pLimit(maxConcurrentCallCount).map(passages, synthesizePassage));
   } catch (error) {
-    throw controller.signal.aborted
+    const failure = controller.signal.aborted
       ? new HttpError("timeout", `narration exceeded the timeout of ${timeoutMs} ms`)
       : toUpstreamError(error);
+    logger.warn("Narration failed", { cause: failure.message });
+    throw failure;
   } finally {
     clearTimeout(timer);
     controller.abort();
