@@ -8,6 +8,7 @@ import { checkDates } from "./rules/dates";
 import { checkHedges } from "./rules/hedges";
 import { checkNames } from "./rules/names";
 import { checkNegation } from "./rules/negation";
+import { checkNegativePrefixes } from "./rules/negativePrefixes";
 import { checkNumbers } from "./rules/numbers";
 import { checkOutcomes } from "./rules/outcomes";
 import { checkQuotations } from "./rules/quotations";
@@ -29,6 +30,7 @@ const RULES: Record<string, Rule> = {
   roles: checkRoles,
   outcomes: checkOutcomes,
   negation: checkNegation,
+  negativePrefixes: checkNegativePrefixes,
   hedges: checkHedges,
   contrasts: checkContrasts,
   reassurance: checkReassurance,

@@ -35,6 +35,7 @@ export function analyzeText(source: string): AnalyzedText {
       getTokens(tokens, range).map(({ index }) => index),
     ),
   );
+  const isHeadline = !/\.["”’']?(?:\s|$)/.test(source);
   return {
     source,
     tokens,
@@ -44,7 +45,7 @@ export function analyzeText(source: string): AnalyzedText {
     quantitiesByKey: groupBy(quantities, (quantity) => quantity.key),
     dates,
     places,
-    names: extractNames(tokens, places, nonNameIndexes),
+    names: extractNames(tokens, places, nonNameIndexes, isHeadline),
     quotations: extractQuotations(source, tokens),
   };
 }

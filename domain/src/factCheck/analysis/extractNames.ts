@@ -1,5 +1,7 @@
 import { FUNCTION_WORDS, MINOR_WORDS } from "../vocabulary/grammar";
 import {
+  AGENTIVE_VERBS,
+  BARE_SUBJECTS,
   CAPITALIZED_COMMON_WORDS,
   DESCRIPTORS,
   DESCRIPTOR_SUFFIX,
@@ -18,8 +20,10 @@ import {
 } from "./tokenize";
 
 export interface Name extends TokenRange {
-  /** The words that a rewrite must keep. */
+  /** The words that are certainly part of the name. */
   words: Token[];
+  /** A first word of a sentence that is a name only by the word after it: "Ana Silva", "Ana said". */
+  inferredWord?: Token;
 }
 
 const PLACE_INDEX = indexPhrases(PLACES.map((aliases) => [aliases, aliases] as const));
@@ -71,6 +75,14 @@ function isDescriptor(token: Token): boolean {
   return DESCRIPTORS.has(token.key) || DESCRIPTOR_SUFFIX.test(token.key);
 }
 
+/** Whether `token` is the subject in "Okafor said". A headline also drops the article of a noun. */
+function isNamedSubject(tokens: readonly Token[], token: Token, isHeadline: boolean): boolean {
+  if (isHeadline || token.key.endsWith("s") || BARE_SUBJECTS.has(token.key)) return false;
+  const [next, afterNext] = tokens.slice(token.index + 1, token.index + 3);
+  const verb = /^(?:has|had|also|later|then)$/.test(next?.key ?? "") ? afterNext : next;
+  return verb?.sentenceIndex === token.sentenceIndex && AGENTIVE_VERBS.has(verb.key);
+}
+
 /** Returns the tokens whose spelling or position shows that they are names. */
 function findCertainWords(
   tokens: readonly Token[],
@@ -95,12 +107,14 @@ function continuesName(token: Token | undefined): token is Token {
 
 /**
  * Finds names by capitalisation. The first word of a sentence, and a word of a Title Case headline,
- * counts only with further evidence: it is a known place, or a name elsewhere in the text.
+ * counts only with further evidence: it is a known place, it is a name elsewhere in the text, or
+ * a name or an agentive verb follows it.
  */
 export function extractNames(
   tokens: readonly Token[],
   places: ReadonlyMap<number, string>,
   excludedIndexes: ReadonlySet<number>,
+  isHeadline: boolean,
 ): Name[] {
   const titleCaseSentences = groupBySentence(tokens).map(isTitleCase);
   const candidates = tokens.filter(
@@ -125,21 +139,25 @@ export function extractNames(
   }
   function startsName(token: Token): boolean {
     if (!token.isContentWord || isUppercase(token) || isDescriptor(token)) return false;
-    return !titleCaseSentences[token.sentenceIndex] && isFollowedByName(token.index);
+    if (titleCaseSentences[token.sentenceIndex]) return false;
+    return isFollowedByName(token.index) || isNamedSubject(tokens, token, isHeadline);
   }
 
   const names: Name[] = [];
   for (const token of candidates) {
     const isName = nameIndexes.has(token.index);
     if (!isName && !startsName(token)) continue;
-    // Before a full name, the first word is as likely a role: "Architect Matt Mooney".
-    const words = isName || !isFollowedByName(token.index + 1) ? [token] : [];
     const previous = names[names.length - 1];
-    if (previous?.endIndex === token.index && continuesName(token)) {
-      previous.words.push(...words);
+    const range = { startIndex: token.index, endIndex: token.index + 1 };
+    if (!isName) {
+      // Before a full name, the first word is as likely a role: "Architect Matt Mooney".
+      const precedesFullName = isFollowedByName(token.index) && isFollowedByName(token.index + 1);
+      names.push({ ...range, words: [], inferredWord: precedesFullName ? undefined : token });
+    } else if (previous?.endIndex === token.index && continuesName(token)) {
+      previous.words.push(token);
       previous.endIndex++;
     } else {
-      names.push({ words, startIndex: token.index, endIndex: token.index + 1 });
+      names.push({ ...range, words: [token] });
     }
   }
   return names;

@@ -1,7 +1,7 @@
 import type { QualifierVocabulary } from "../vocabulary/qualifiers";
 import { getContentStems, getNeighbors, getSourceText, type AnalyzedText } from "./analyzeText";
 import { findPhrases, indexPhrases, type PhraseIndex, type PhraseMatch } from "./phrases";
-import { isCapitalized, type Token } from "./tokenize";
+import { isAttached, isCapitalized, type Token } from "./tokenize";
 
 type Role = keyof QualifierVocabulary;
 
@@ -26,16 +26,16 @@ export function indexQualifiers(vocabulary: QualifierVocabulary): PhraseIndex<Ro
   return indexPhrases(roles.map((role) => [role, vocabulary[role]] as const));
 }
 
+/** Recognises "No. 10", and "May" as a month or surname outside a Title Case headline. */
+function isHomonym(token: Token | undefined, next: Token | undefined): boolean {
+  if (token?.text === "No") return next?.type === "number";
+  return token?.text === "May" && !(isAttached(next) && isCapitalized(next));
+}
+
 export function findQualifiers(text: AnalyzedText, index: PhraseIndex<Role>): QualifiedText {
-  const dateIndexes = new Set(text.dates.map((date) => date.startIndex));
-  const nameIndexes = new Set(text.names.map((name) => name.endIndex));
-  const qualifiers = findPhrases(text.tokens, index).filter(({ startIndex }) => {
-    const token = text.tokens[startIndex];
-    // "May" and "No" also occur in "in May", "Theresa May" and "No. 10".
-    const isNamePart = token && isCapitalized(token) && nameIndexes.has(startIndex);
-    const isNumberSign = token?.text === "No" && text.tokens[startIndex + 1]?.type === "number";
-    return !dateIndexes.has(startIndex) && !isNamePart && !isNumberSign;
-  });
+  const qualifiers = findPhrases(text.tokens, index).filter(
+    ({ startIndex }) => !isHomonym(text.tokens[startIndex], text.tokens[startIndex + 1]),
+  );
   return {
     text,
     qualifierIndexes: new Set(qualifiers.map(({ startIndex }) => startIndex)),

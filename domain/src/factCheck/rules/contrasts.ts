@@ -1,79 +1,103 @@
 import { getNeighbors, getSourceText, type AnalyzedText } from "../analysis/analyzeText";
 import { groupBy } from "../analysis/collections";
-import { indexPhrases, matchPhrase, type PhraseMatch } from "../analysis/phrases";
-import { CONTRASTS } from "../vocabulary/contrasts";
+import { indexPhrases, matchPhrase, type PhraseIndex, type PhraseMatch } from "../analysis/phrases";
+import { CATEGORIES } from "../vocabulary/categories";
+import { OPPOSITES } from "../vocabulary/opposites";
 import { toFindings, type Finding } from "./rule";
 
 /** A phrase of one contrast, labelled with the index of its meaning. */
 interface Term extends PhraseMatch<number> {
-  /** The stems of the nearby words, and the adjacent tokens with their side. */
+  contrast: PhraseIndex<number>;
+  /** The stems of the nearby words. */
   context: string[];
+  /** The stems of the tokens directly before and after. */
+  adjacent: [string, string];
+  /** True for a content word that the other text does not use at all. */
+  isUnique: boolean;
 }
 
-const CONTEXT_RADIUS = 3;
-const MIN_SHARED_FEATURE_COUNT = 3;
-/** How many more features a different meaning must share than the same meaning does. */
-const SAME_MEANING_BONUS = 0.5;
+const CONTEXT_RADIUS = 5;
+const MIN_SIMILARITY = 2;
+/** How much more similar a different meaning must be than the same meaning. */
+const SAME_MEANING_BONUS = 1.5;
 /** Bounds the work for a contrast that a long text uses many times. */
 const MAX_CANDIDATE_COUNT = 30;
 
-const CONTRAST_INDEXES = CONTRASTS.map((meanings) => indexPhrases(meanings.entries()));
 const CONTRASTS_BY_STEM = groupBy(
-  CONTRAST_INDEXES.flatMap((index) => [...index.keys()].map((stem) => ({ stem, index }))),
+  [...OPPOSITES, ...CATEGORIES].flatMap((meanings) => {
+    const contrast = indexPhrases(meanings.split("|").entries());
+    return [...contrast.keys()].map((stem) => ({ stem, contrast }));
+  }),
   ({ stem }) => stem,
 );
 
-function getContext(text: AnalyzedText, match: PhraseMatch<number>): string[] {
-  const neighbors = getNeighbors(text, match, CONTEXT_RADIUS, "sentenceIndex");
-  return neighbors.flatMap(({ index, stem, isContentWord, type }) => [
-    ...(isContentWord || type === "number" ? [stem] : []),
-    ...(index === match.startIndex - 1 ? [`${stem} _`] : []),
-    ...(index === match.endIndex ? [`_ ${stem}`] : []),
-  ]);
-}
-
-function findTermsByContrast(text: AnalyzedText): Map<unknown, Term[]> {
+function findTerms(text: AnalyzedText, other: AnalyzedText): Map<PhraseIndex<number>, Term[]> {
   const terms = text.tokens.flatMap((token) =>
-    (CONTRASTS_BY_STEM.get(token.stem) ?? []).flatMap(({ index }) => {
-      const match = matchPhrase(text.tokens, token.index, index);
-      return match ? [{ ...match, contrast: index, context: getContext(text, match) }] : [];
+    (CONTRASTS_BY_STEM.get(token.stem) ?? []).flatMap(({ contrast }): Term[] => {
+      const match = matchPhrase(text.tokens, token.index, contrast);
+      if (!match) return [];
+      const neighbors = getNeighbors(text, match, CONTEXT_RADIUS, "sentenceIndex");
+      const getStem = (index: number): string =>
+        neighbors.find((word) => word.index === index)?.stem ?? "";
+      return [
+        {
+          ...match,
+          contrast,
+          context: neighbors
+            .filter((word) => word.isContentWord || word.type === "number")
+            .map((word) => word.stem),
+          adjacent: [getStem(match.startIndex - 1), getStem(match.endIndex)],
+          isUnique: token.isContentWord && !other.tokensByStem.has(token.stem),
+        },
+      ];
     }),
   );
   return groupBy(terms, (term) => term.contrast);
 }
 
-function countShared(term: Term, other: Term): number {
-  return term.context.filter((feature) => other.context.includes(feature)).length;
+function countSharedAdjacent(term: Term, other: Term): number {
+  return term.adjacent.filter((stem, side) => stem === other.adjacent[side]).length;
 }
 
-/** Returns the term with the most similar context.  */
+function getSimilarity(term: Term, other: Term): number {
+  const sharedWordCount = term.context.filter((stem) => other.context.includes(stem)).length;
+  const bonus = term.label === other.label ? SAME_MEANING_BONUS : 0;
+  return sharedWordCount + countSharedAdjacent(term, other) + bonus;
+}
+
 function findCounterpart(term: Term, candidates: readonly Term[]): Term | undefined {
-  let best: Term | undefined;
-  let bestScore = 0;
-  for (const candidate of candidates) {
-    const score =
-      countShared(term, candidate) + (candidate.label === term.label ? SAME_MEANING_BONUS : 0);
-    if (score > bestScore) [best, bestScore] = [candidate, score];
-  }
-  return bestScore >= MIN_SHARED_FEATURE_COUNT ? best : undefined;
+  const similarities = candidates.map((candidate) => getSimilarity(term, candidate));
+  const highest = similarities.reduce((a, b) => Math.max(a, b), MIN_SIMILARITY);
+  return candidates[similarities.indexOf(highest)];
+}
+
+/**
+ * A word that the other text still uses may only have moved, and a preposition turns with its
+ * clause ("A after B" is "B before A"). These count only when replaced in the same slot.
+ */
+function isReplacement(term: Term, counterpart: Term): boolean {
+  if (term.label === counterpart.label) return false;
+  return (term.isUnique && counterpart.isUnique) || countSharedAdjacent(term, counterpart) === 2;
 }
 
 /** Leaves out the terms that `others` has with the same meaning in the same context. */
 function excludeUnchanged(terms: readonly Term[], others: readonly Term[]): Term[] {
-  const otherKeys = new Set(others.map(({ label, context }) => `${label} ${context.join()}`));
-  return terms.filter(({ label, context }) => !otherKeys.has(`${label} ${context.join()}`));
+  const getKey = ({ label, context }: Term): string => `${label} ${context.join()}`;
+  const otherKeys = new Set(others.map(getKey));
+  return terms.filter((term) => !otherKeys.has(getKey(term)));
 }
 
 /** No word gives way to its opposite or to another member of its category: "rose" to "fell". */
 export function checkContrasts(original: AnalyzedText, rewrite: AnalyzedText): Finding[] {
-  const rewriteTerms = findTermsByContrast(rewrite);
-  const replaced = [...findTermsByContrast(original)].flatMap(([contrast, originalTerms]) => {
-    const before = excludeUnchanged(originalTerms, rewriteTerms.get(contrast) ?? []);
-    const after = excludeUnchanged(rewriteTerms.get(contrast) ?? [], originalTerms);
+  const termsOfRewrite = findTerms(rewrite, original);
+  const replaced = [...findTerms(original, rewrite)].flatMap(([contrast, originalTerms]) => {
+    const rewriteTerms = termsOfRewrite.get(contrast) ?? [];
+    const before = excludeUnchanged(originalTerms, rewriteTerms);
+    const after = excludeUnchanged(rewriteTerms, originalTerms);
     if (Math.min(before.length, after.length) > MAX_CANDIDATE_COUNT) return [];
     return before.filter((term) => {
       const counterpart = findCounterpart(term, after);
-      if (!counterpart || counterpart.label === term.label) return false;
+      if (!counterpart || !isReplacement(term, counterpart)) return false;
       return findCounterpart(counterpart, before) === term;
     });
   });

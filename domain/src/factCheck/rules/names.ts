@@ -4,7 +4,7 @@ import { stemWord } from "../analysis/stemWord";
 import { isCapitalized, type Token } from "../analysis/tokenize";
 import { MINOR_WORDS } from "../vocabulary/grammar";
 import { NAME_VARIANTS } from "../vocabulary/names";
-import { compareBothWays, type Finding } from "./rule";
+import { toFindings, type Finding } from "./rule";
 
 const MAX_ACRONYM_LENGTH = 5;
 
@@ -32,7 +32,11 @@ function findPossibleAcronyms({ tokens }: AnalyzedText): Set<string> {
   return acronyms;
 }
 
-function findUnmatchedNames(source: AnalyzedText, target: AnalyzedText): string[] {
+function findUnmatchedNames(
+  source: AnalyzedText,
+  names: readonly Name[],
+  target: AnalyzedText,
+): string[] {
   const targetWords = new Set(target.tokens.map(normalizeName));
   const targetPlaces = new Set(target.places.values());
   const targetAcronyms = findPossibleAcronyms(target);
@@ -50,12 +54,19 @@ function findUnmatchedNames(source: AnalyzedText, target: AnalyzedText): string[
     return target.tokensByStem.get(stemWord(getInitials(words)))?.some(isUppercase) ?? false;
   }
 
-  return source.names
+  return names
     .filter((name) => !name.words.every(hasWord) && !isAbbreviated(name))
     .map((name) => getSourceText(source, name));
 }
 
 /** Every name is kept, in full or as its acronym or demonym, and no name is added. */
 export function checkNames(original: AnalyzedText, rewrite: AnalyzedText): Finding[] {
-  return compareBothWays(original, rewrite, findUnmatchedNames);
+  // A rewrite opens sentences with new words all the time, so only the original's are inferred.
+  const originalNames = original.names.map((name) =>
+    name.inferredWord ? { ...name, words: [name.inferredWord, ...name.words] } : name,
+  );
+  return [
+    ...toFindings("missing", findUnmatchedNames(original, originalNames, rewrite)),
+    ...toFindings("added", findUnmatchedNames(rewrite, rewrite.names, original)),
+  ];
 }

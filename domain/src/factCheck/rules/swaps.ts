@@ -52,8 +52,9 @@ function getValueMentions(text: AnalyzedText): Mention[] {
 function getNameMentions(text: AnalyzedText, keysByWord: ReadonlyMap<string, string>): Mention[] {
   return text.names.flatMap((name) => {
     const [previous, next] = [text.tokens[name.startIndex - 1], text.tokens[name.endIndex]];
-    // The members of a list may change places.
-    if ([previous, next].some((token) => COORDINATORS.has(token?.key ?? ""))) return [];
+    // The members of a list may change places, but not their owners: "Ana's car and Ben's van".
+    const isListMember = [previous, next].some((token) => COORDINATORS.has(token?.key ?? ""));
+    if (isListMember && !/^['’]/.test(text.tokens[name.startIndex]?.gap ?? "")) return [];
     const neighbors = getNeighbors(text, name, 2, "clauseIndex");
     const before = neighbors.filter((token) => token.index < name.startIndex);
     const after = isAttached(next) ? neighbors.slice(before.length) : [];

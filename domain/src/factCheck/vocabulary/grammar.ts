@@ -25,9 +25,10 @@ export const COORDINATORS = parseSet(`and, or, nor, with, vs, v, versus`);
 
 export const DETERMINERS = parseSet(`a, an, the, this, that, its, our, their, his, her, any`);
 
-/** Verbs whose subject and object can change places. */
-export const SYMMETRIC_VERBS = parseSet(`meet, meets, met, marry, marries, married, play, plays,
-  played, face, faces, faced, borders, said, says`);
+/** Verbs whose subject can also follow them: "Ana met Ben" and "Ben met Ana", "said Ana". */
+export const SYMMETRIC_VERBS = parseSet(
+  `met, married, played, faced, fought, joined, said, added, wrote, explained, noted, named, called`,
+);
 
 /** Capitalised words whose full stop does not end a sentence. */
 export const ABBREVIATIONS = parseSet(`mr, mrs, ms, dr, prof, st, mt, ft, gov, sen, rep, gen, lt,

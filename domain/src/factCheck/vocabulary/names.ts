@@ -23,6 +23,21 @@ export const DESCRIPTORS = parseSet(`former, ex, late, young, veteran, fellow, r
   horror, fury, chaos, terror, panic, savage, brutal, fierce, strong, severe, heavy, major, first,
   anti, pro, non, pre, post, sad, poor, proud, plus, perhaps, maybe, thus, unlike, alongside`);
 
+/** Verbs that a person or organisation performs, so their bare singular subject is a name. */
+export const AGENTIVE_VERBS = parseSet(`said, says, told, tells, wrote, writes, added, adds, asked,
+  called, announced, denied, denies, admitted, admits, insisted, insists, claimed, argued, explained,
+  warned, urged, accused, praised, thanked, apologised, apologized, agreed, refused, declined,
+  believes, thinks, hopes, wants, wanted, decided, promised, pleaded, testified, resigned, retired,
+  joined, signed, met, married, visited, won, scored, played, bought, sold, founded, composed,
+  performed, sang, starred, tweeted, posted, spoke, expressed, described, received, who`);
+
+/** Common nouns that can be the subject of an agentive verb without an article. */
+export const BARE_SUBJECTS = parseSet(`people, staff, management, everyone, everybody, nobody,
+  someone, somebody, anyone, nothing, something, everything, research, evidence, data, footage,
+  video, media, word, history, science, analysis, security, intelligence, industry, business,
+  leadership, family, personnel, crew, men, women, children, mum, mom, dad, man, woman, half,
+  experience, love, money, justice, democracy, nature, luck, fear, hope, work, life, time`);
+
 export const DESCRIPTOR_SUFFIX = /...(?:ed|ing|ly|ous|ful|less|ive|ic|ist|able|ible)$/;
 
 /** Short words that a headline puts in capitals for emphasis. Other short ones are acronyms. */
