@@ -5,13 +5,10 @@ export type VerbForm = (typeof VERB_FORMS)[number];
 
 /** Maps a base form to its gerund, past and participle. */
 const IRREGULAR_VERBS: Record<string, string[] | undefined> = irregularVerbData;
+const DOUBLES_FINAL_CONSONANT = /^[^aeiou]+[aeiou][bgmnpt]$/;
 
 export function inflectVerb(base: string, form: VerbForm): string {
-  const stem = base
-    .replace(/e$/, "")
-    .replace(/^[^aeiou]+[aeiou]([bgmnpt])$/, (word, last) =>
-      base.endsWith("e") ? word : `${word}${last}`,
-    );
+  const stem = DOUBLES_FINAL_CONSONANT.test(base) ? base + base.slice(-1) : base.replace(/e$/, "");
   const regularPast = `${stem.replace(/(?<![aeiou])y$/, "i")}ed`;
   const [gerund = `${stem}ing`, past = regularPast, participle = past] =
     IRREGULAR_VERBS[base] ?? [];
@@ -21,6 +18,10 @@ export function inflectVerb(base: string, form: VerbForm): string {
 
 export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+export function uncapitalizeText(text: string): string {
+  return text.charAt(0).toLowerCase() + text.slice(1);
 }
 
 export function isSentenceStart(precedingText: string): boolean {

@@ -7,19 +7,7 @@ import {
   VERB_FORMS,
   type VerbForm,
 } from "./grammar";
-import wordClassData from "./vocabulary/wordClasses.json";
-
-type Register = "gentle" | "brief" | "lively";
-
-/**
- * Maps a pattern to its replacement, or to replacements by mood, register or "all", of which the
- * most specific applies. A pattern is a regular expression in which `{name}` is a word class and
- * `~verb` is any form of a verb. `~verb` in the replacement takes the matched form.
- */
-export type Vocabulary = Record<
-  string,
-  string | Partial<Record<MoodPreset | Register | "all", string>>
->;
+import { expandWordClasses, selectReplacements, type Vocabulary } from "./vocabularyLookup";
 
 export interface PhraseRule {
   pattern: RegExp;
@@ -28,27 +16,9 @@ export interface PhraseRule {
   verbs: string[];
 }
 
-const REGISTERS: Record<MoodPreset, Register | "all"> = {
-  anxious: "gentle",
-  low: "gentle",
-  tired: "brief",
-  neutral: "all",
-  curious: "lively",
-  upbeat: "lively",
-  focused: "brief",
-};
-const WORD_CLASSES: Record<string, string | undefined> = wordClassData;
 const VERB_TOKEN = /~([a-z]+)/g;
 const AUXILIARY_AT_END =
-  /\b(?:ha(?:s|ve|d|ving)|is|are|was|were|be|been|being) (?:\w+ly |now |also |since |already |not )?$/;
-
-export function expandWordClasses(source: string): string {
-  return source.replace(/\{([a-zA-Z]+)\}/g, (_token, name: string) => {
-    const words = WORD_CLASSES[name];
-    if (words === undefined) throw new Error(`Unknown word class "${name}" in "${source}"`);
-    return `(?:\\b(?:${words})\\b)`;
-  });
-}
+  /\b(?:ha(?:s|ve|d|ving)|is|are|was|were|be|been|being) (?:\w+ly |also |since |already |not |now |later |then |just |all )?$/;
 
 function compilePattern(source: string): RegExp {
   const expandedSource = expandWordClasses(source).replace(
@@ -58,14 +28,16 @@ function compilePattern(source: string): RegExp {
   return new RegExp(`(?<![\\wÀ-ÿ'’-])(?:${expandedSource})(?![\\wÀ-ÿ'’-])`, "gi");
 }
 
+/**
+ * Each key of `vocabulary` is a regular expression in which `{name}` is a word class and `~verb` is
+ * any form of that verb. In a replacement, `~verb` takes the matched form and `$1` is a group.
+ */
 export function compilePhraseRules(vocabulary: Vocabulary, preset: MoodPreset): PhraseRule[] {
-  return Object.entries(vocabulary).flatMap(([source, entry]) => {
-    const replacement =
-      typeof entry === "string" ? entry : (entry[preset] ?? entry[REGISTERS[preset]] ?? entry.all);
-    if (replacement === undefined) return [];
-    const verbs = [...source.matchAll(VERB_TOKEN)].map(([token]) => token.slice(1));
-    return [{ pattern: compilePattern(source), replacement, verbs }];
-  });
+  return selectReplacements(vocabulary, preset).map(([source, replacement]) => ({
+    pattern: compilePattern(source),
+    replacement,
+    verbs: [...source.matchAll(VERB_TOKEN)].map(([token]) => token.slice(1)),
+  }));
 }
 
 function detectVerbForm(verbs: string[], phrase: string, precedingText: string): VerbForm {
@@ -81,7 +53,8 @@ function detectVerbForm(verbs: string[], phrase: string, precedingText: string):
 function isPartOfName(phrase: string, precedingText: string, followingText: string): boolean {
   if (/\p{Lu}/u.test(phrase.slice(1))) return true;
   if (!/^\p{Lu}/u.test(phrase)) return false;
-  return !isSentenceStart(precedingText) || /^ \p{Lu}/u.test(followingText);
+  const startsLongerName = !phrase.includes(" ") && /^ \p{Lu}/u.test(followingText);
+  return startsLongerName || !isSentenceStart(precedingText);
 }
 
 function replaceMatch(text: string, match: RegExpExecArray, rule: PhraseRule): string {
@@ -93,7 +66,8 @@ function replaceMatch(text: string, match: RegExpExecArray, rule: PhraseRule): s
   const form = detectVerbForm(rule.verbs, phrase, precedingText);
   const replacement = rule.replacement
     .replace(VERB_TOKEN, (_token, verb: string) => inflectVerb(verb, form))
-    .replace(/\$(\d)/g, (_token, groupIndex: string) => match[Number(groupIndex)] ?? "");
+    .replace(/\$(\d)/g, (_token, groupIndex: string) => match[Number(groupIndex)] ?? "")
+    .trimEnd();
   const editedText = replacement ? replacement + followingText : followingText.replace(/^,? /, "");
   return joinWithArticleAgreement(
     precedingText,
