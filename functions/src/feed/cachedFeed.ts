@@ -32,6 +32,7 @@ export const cachedFeedSchema = z.object({
   hasFailed: z.boolean(),
   /** By feed URL. */
   sources: z.record(z.string(), sourceStateSchema),
+  /** In order of priority: each publisher's newest first. */
   stories: z.array(storySchema),
 });
 /** The cache of one section or region. */

@@ -1,11 +1,11 @@
 import { addDays } from "date-fns/addDays";
-import { GrpcStatus, type DocumentSnapshot, type Timestamp } from "firebase-admin/firestore";
+import type { DocumentSnapshot } from "firebase-admin/firestore";
 import { COLLECTIONS } from "../collections";
 import type { ServerContext } from "../context";
 import { cachedFeedSchema, type CachedFeed } from "./cachedFeed";
+import { writeUnlessConflict } from "./writeUnlessConflict";
 
 const RETENTION_DAYS = 30;
-const WRITE_CONFLICT_CODES: unknown[] = [GrpcStatus.ALREADY_EXISTS, GrpcStatus.FAILED_PRECONDITION];
 
 export interface FeedDocument {
   /** Null before the first refresh, and when the stored value has an older schema. */
@@ -36,10 +36,7 @@ export async function readFeedDocument(
   };
 }
 
-/**
- * Resolves to null when the document changed after it was read. A write precondition decides the
- * race, because a transaction would make every losing reader wait for a lock and retry.
- */
+/** Resolves to null when the document changed after it was read. */
 export async function acquireRefreshLease(
   context: ServerContext,
   { snapshot: { ref, updateTime } }: FeedDocument,
@@ -49,29 +46,18 @@ export async function acquireRefreshLease(
     leaseExpiresAtMs: now.getTime() + context.options.feed.refreshLeaseMs,
     deleteAt: addDays(now, RETENTION_DAYS),
   };
-  const leasedAt = await writeUnlessConflict(
+  const result = await writeUnlessConflict(
     updateTime ? ref.update(fields, { lastUpdateTime: updateTime }) : ref.create(fields),
   );
-  if (!leasedAt) return null;
+  if (!result) return null;
 
   const endLease = async (changes: { json?: string }): Promise<void> => {
-    const update = ref.update({ ...changes, leaseExpiresAtMs: 0 }, { lastUpdateTime: leasedAt });
-    await writeUnlessConflict(update);
+    const precondition = { lastUpdateTime: result.writeTime };
+    await writeUnlessConflict(ref.update({ ...changes, leaseExpiresAtMs: 0 }, precondition));
   };
   return {
     // One string has an exact size and one index entry, unlike nested maps.
     saveFeed: (feed) => endLease({ json: JSON.stringify(feed) }),
     release: () => endLease({}),
   };
-}
-
-async function writeUnlessConflict(
-  write: Promise<{ writeTime: Timestamp }>,
-): Promise<Timestamp | null> {
-  try {
-    return (await write).writeTime;
-  } catch (error) {
-    if (WRITE_CONFLICT_CODES.includes((error as { code?: unknown }).code)) return null;
-    throw error;
-  }
 }

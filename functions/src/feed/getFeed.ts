@@ -18,7 +18,6 @@ import {
 } from "./selectStories";
 
 interface SectionFeed {
-  /** In order of priority: each publisher's newest first. */
   articles: Article[];
   hasFailed: boolean;
 }

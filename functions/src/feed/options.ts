@@ -25,8 +25,8 @@ export const DEFAULT_FEED_OPTIONS = {
   maxPageBytes: 3 * 1024 * 1024,
   maxPageAttempts: 3,
 
-  /** Leaves room for the sources' state within Firestore's 1 MiB per document. */
-  cacheLimit: { maxCount: 60, maxBytes: 800_000 },
+  /** Per section or region. Firestore allows 1 MiB in a document. */
+  cacheLimit: { maxCount: 40, maxBytes: 900_000 },
   /** The two response limits add up to half of the 2 MB that an Android storage row can hold. */
   sectionsResponseLimit: { maxCount: 100, maxBytes: 750_000 },
   regionResponseLimit: { maxCount: 30, maxBytes: 250_000 },

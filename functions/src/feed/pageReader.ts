@@ -24,12 +24,13 @@ export function createPageReader(
   const robotsByUrl = new Map<string, Promise<ReturnType<typeof robotsParser>>>();
 
   async function fetchPage(url: string): Promise<WebResponse> {
-    const timeoutSignal = AbortSignal.timeout(options.pageTimeoutMs);
-    const response = await webClient.fetchResource({
-      url,
-      maxBytes: options.maxPageBytes,
-      signal: AbortSignal.any([budgetSignal, timeoutSignal]),
-    });
+    // AbortSignal.timeout can be garbage-collected before it fires when only `any` refers to it.
+    const timeoutController = new AbortController();
+    const timer = setTimeout(() => timeoutController.abort(), options.pageTimeoutMs);
+    const signal = AbortSignal.any([budgetSignal, timeoutController.signal]);
+    const response = await webClient
+      .fetchResource({ url, maxBytes: options.maxPageBytes, signal })
+      .finally(() => clearTimeout(timer));
     if (response.status === 429 || response.status >= 500) {
       throw new Error(`request returned status ${response.status}`);
     }

@@ -1,4 +1,3 @@
-import { collapseWhitespace } from "@softspoken/domain";
 import { parseHTML } from "linkedom";
 
 /** One pass for the markup itself and two for publishers that escape it again. */
@@ -8,10 +7,12 @@ const PARAGRAPH_BREAK = "\u2029";
 const BLOCK_TAGS = `address article blockquote br center dd details div dl dt footer h1 h2 h3 h4 h5
   h6 header hr li main ol p pre section summary table tr ul`.split(/\s+/);
 const NON_PROSE_TAGS = `aside audio button canvas embed figcaption figure iframe img input nav
-  noscript object picture script select source style svg template textarea video`.split(/\s+/);
+  noscript object picture script select source style svg template textarea title video`.split(
+  /\s+/,
+);
 const INLINE_TAGS = `a abbr b big body caption cite code del em font form html i ins label mark q s
   small span strike strong sub sup tbody td tfoot th thead time u wbr`.split(/\s+/);
-const EMBEDDED_POSTS = ".instagram-media, .tiktok-embed, .wp-caption, .wp-block-embed";
+const EMBED_CLASS = /\b(?:instagram-media|tiktok-embed|wp-caption|wp-block-embed)\b/;
 
 const KNOWN_TAG_NAME = [...BLOCK_TAGS, ...NON_PROSE_TAGS, ...INLINE_TAGS].join("|");
 const TAG_STARTS = [
@@ -23,6 +24,8 @@ const TAG_STARTS = [
 ];
 const LITERAL_LESS_THAN = new RegExp(`<(?!${TAG_STARTS.join("|")})`, "gi");
 const LITERAL_AMPERSAND = /&(?!#?\w+;)/g;
+/** Any whitespace except a single no-break space, which the publisher may have chosen. */
+const COLLAPSIBLE_SPACE = /\s{2,}|[^\S\u00A0]/g;
 const INVISIBLE_CHARACTERS = /(?!\s)\p{Cc}|[\u00AD\u200B\u2060]/gu;
 
 /** Converts a feed's field, which may be plain text, HTML or escaped HTML, to paragraphs. */
@@ -40,11 +43,12 @@ export function readParagraphs(root: Node): string[] {
 }
 
 function readText(node: Node): string {
-  if (node.nodeType === node.TEXT_NODE) return node.textContent ?? "";
+  if (node.nodeType === node.TEXT_NODE) return node.textContent?.replace(/\s+/g, " ") ?? "";
   if (node.nodeType !== node.ELEMENT_NODE) return "";
   const element = node as Element;
   const tagName = element.localName.toLowerCase();
-  if (NON_PROSE_TAGS.includes(tagName) || element.matches(EMBEDDED_POSTS)) return "";
+  if (NON_PROSE_TAGS.includes(tagName) || EMBED_CLASS.test(element.getAttribute("class") ?? ""))
+    return "";
   const text = [...element.childNodes].map(readText).join("");
   if (BLOCK_TAGS.includes(tagName)) return PARAGRAPH_BREAK + text + PARAGRAPH_BREAK;
   return tagName === "td" || tagName === "th" ? `${text} ` : text;
@@ -53,6 +57,8 @@ function readText(node: Node): string {
 function splitAtBreaks(text: string, separator: string | RegExp): string[] {
   return text
     .split(separator)
-    .map((paragraph) => collapseWhitespace(paragraph.replace(INVISIBLE_CHARACTERS, "")))
+    .map((paragraph) =>
+      paragraph.replace(INVISIBLE_CHARACTERS, "").replace(COLLAPSIBLE_SPACE, " ").trim(),
+    )
     .filter((paragraph) => paragraph !== "");
 }

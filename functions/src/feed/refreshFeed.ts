@@ -19,26 +19,27 @@ export async function refreshFeed(
   const now = context.getCurrentTime();
   const webClient = await context.getWebClient();
 
+  const previousCaches = sources.map((source) => getSourceCache(previousFeed, source));
   const caches = await Promise.all(
-    sources.map((source) =>
-      refreshSource(webClient, options, getSourceCache(previousFeed, source), now),
-    ),
+    previousCaches.map((cache) => refreshSource(webClient, options, cache, now)),
   );
-  const recentStories = removeDuplicates(caches.flatMap((cache) => cache.stories)).filter(
+  const recentStories = mergeSources(caches, previousCaches).filter(
     (story) => now.getTime() - Date.parse(story.publishedAt) <= options.maxStoryAgeMs,
   );
   const drafts = interleavePublishers(recentStories).slice(0, options.cacheLimit.maxCount);
   const draftsWithBodies = await addBodies(webClient, options, drafts);
   const stories = await labelStories(context, draftsWithBodies, computeLabel);
 
+  const sourceStates = Object.fromEntries(caches.map(({ source, state }) => [source.url, state]));
+  const maxBytes = options.cacheLimit.maxBytes - Buffer.byteLength(JSON.stringify(sourceStates));
   const hasFailed = caches.length > 0 && caches.every(({ state }) => state.failureCount > 0);
   return {
     expiresAtMs: hasFailed
       ? Math.min(...caches.map(({ state }) => state.retryAtMs))
       : context.getCurrentTime().getTime() + options.cacheLifetimeMs,
     hasFailed,
-    sources: Object.fromEntries(caches.map(({ source, state }) => [source.url, state])),
-    stories: takeWithinLimit(stories, options.cacheLimit),
+    sources: sourceStates,
+    stories: takeWithinLimit(stories, { ...options.cacheLimit, maxBytes }),
   };
 }
 
@@ -48,6 +49,17 @@ function getSourceCache(feed: CachedFeed | null, source: FeedSource): SourceCach
     state: feed?.sources[source.url] ?? INITIAL_SOURCE_STATE,
     stories: feed?.stories.filter((story) => story.sourceUrl === source.url) ?? [],
   };
+}
+
+/** A story that several sources list stays with the one that supplied it, with its date and body. */
+function mergeSources(caches: SourceCache[], previousCaches: SourceCache[]): DraftStory[] {
+  const previousStories = previousCaches.flatMap((cache) => cache.stories);
+  const sourceUrlsById = new Map(previousStories.map((story) => [story.id, story.sourceUrl]));
+  return removeDuplicates(
+    caches
+      .flatMap((cache) => cache.stories)
+      .filter(({ id, sourceUrl }) => (sourceUrlsById.get(id) ?? sourceUrl) === sourceUrl),
+  );
 }
 
 /** Reads the pages of the first stories that lack a body. The others wait for the next refresh. */

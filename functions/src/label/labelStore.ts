@@ -4,6 +4,7 @@ import { Timestamp, type DocumentReference } from "firebase-admin/firestore";
 import { z } from "zod";
 import { COLLECTIONS } from "../collections";
 import type { ServerContext } from "../context";
+import { writeUnlessConflict } from "../feed/writeUnlessConflict";
 import { computeSha256 } from "../hashing";
 
 const RETENTION_DAYS = 30;
@@ -40,23 +41,29 @@ export async function labelStories<Story extends StoryText & { label?: Nutrition
   computeLabel: (story: StoryText, computedAt: Date) => NutritionLabel,
 ): Promise<(Story & { label: NutritionLabel })[]> {
   const now = context.getCurrentTime();
+  const firestore = context.getFirestore();
   const references = stories
     .filter((story) => !story.label)
     .map((story) => getLabelReference(context, story.id));
+  const snapshots = references.length > 0 ? await firestore.getAll(...references) : [];
+  const snapshotsById = new Map(snapshots.map((snapshot) => [snapshot.id, snapshot]));
+  const batch = firestore.batch();
 
-  return context.getFirestore().runTransaction(async (transaction) => {
-    const snapshots = references.length > 0 ? await transaction.getAll(...references) : [];
-    const documents = snapshots.map((snapshot) => labelDocumentSchema.safeParse(snapshot.data()));
-    const labelsByTextHash = new Map(documents.map(({ data }) => [data?.textHash, data?.label]));
-
-    return stories.map((story) => {
-      if (story.label) return { ...story, label: story.label };
-      const { id, title, summary, bodyText } = story;
-      const textHash = computeSha256(JSON.stringify([id, title, summary, bodyText]));
-      const label = labelsByTextHash.get(textHash) ?? computeLabel(story, now);
-      const deleteAt = addDays(now, RETENTION_DAYS);
-      transaction.set(getLabelReference(context, id), { label, textHash, deleteAt });
-      return { ...story, label };
-    });
+  const labelledStories = stories.map((story) => {
+    if (story.label) return { ...story, label: story.label };
+    const reference = getLabelReference(context, story.id);
+    const snapshot = snapshotsById.get(reference.id);
+    const stored = labelDocumentSchema.safeParse(snapshot?.data()).data;
+    const textHash = computeSha256(JSON.stringify([story.title, story.summary, story.bodyText]));
+    const label = stored?.textHash === textHash ? stored.label : computeLabel(story, now);
+    const fields = { label, textHash, deleteAt: addDays(now, RETENTION_DAYS) };
+    const lastUpdateTime = snapshot?.updateTime;
+    if (lastUpdateTime) batch.update(reference, fields, { lastUpdateTime });
+    else batch.create(reference, fields);
+    return { ...story, label };
   });
+
+  // A conflict means that another section's refresh has just stored one of these labels.
+  const isStored = references.length === 0 || (await writeUnlessConflict(batch.commit())) !== null;
+  return isStored ? labelledStories : labelStories(context, stories, computeLabel);
 }
