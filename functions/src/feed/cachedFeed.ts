@@ -21,7 +21,7 @@ const storySchema = articleSchema.omit({ section: true, isLocal: true }).extend(
   /** 0 once the story has a body or is known to be summary-only. */
   remainingPageAttempts: z.int(),
 });
-export type Story = z.infer<typeof storySchema>;
+type Story = z.infer<typeof storySchema>;
 
 /** A story during a refresh. It has no label while its text is new or changed. */
 export type DraftStory = Omit<Story, "label"> & Partial<Pick<Story, "label">>;

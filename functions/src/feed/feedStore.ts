@@ -7,7 +7,7 @@ import { writeUnlessConflict } from "./writeUnlessConflict";
 
 const RETENTION_DAYS = 30;
 
-export interface FeedDocument {
+interface FeedDocument {
   /** Null before the first refresh, and when the stored value has an older schema. */
   feed: CachedFeed | null;
   isLeased: boolean;

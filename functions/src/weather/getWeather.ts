@@ -34,6 +34,7 @@ export async function getWeather(
   }
 
   const weather = { ...conditions, regionCode, fetchedAt: now.toISOString() };
-  await reference.set({ ...weather, deleteAt: addMilliseconds(now, MAX_FALLBACK_AGE_MS) });
+  const deleteAt = addMilliseconds(now, MAX_FALLBACK_AGE_MS);
+  await reference.set({ ...weather, deleteAt });
   return weather;
 }
