@@ -1,0 +1,46 @@
+import type { ReactNode } from "react";
+import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+interface ScreenProps {
+  /** Stays above the scrolling content. */
+  header?: ReactNode;
+  /** Stays above the keyboard and the home bar. */
+  footer?: ReactNode;
+  /** False when `children` scroll by themselves; they then get no gutter. */
+  isScrollable?: boolean;
+  /** True in a tab, where the tab bar already clears the home bar. */
+  isInTab?: boolean;
+  children: ReactNode;
+}
+
+export function Screen({
+  header,
+  footer,
+  isScrollable = true,
+  isInTab = false,
+  children,
+}: ScreenProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      className="flex-1 bg-background"
+      style={{ paddingTop: insets.top + 8, paddingBottom: isInTab ? 0 : insets.bottom }}
+    >
+      <KeyboardAvoidingView behavior="padding" className="flex-1">
+        {header}
+        {isScrollable ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerClassName="grow px-gutter pb-6 pt-2"
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View className="flex-1">{children}</View>
+        )}
+        {footer && <View className="gap-2 px-gutter pb-4 pt-2">{footer}</View>}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
