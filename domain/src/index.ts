@@ -16,3 +16,4 @@ export * from "./regions";
 export * from "./sections";
 export * from "./text";
 export * from "./sentences";
+export * from "./settings";

@@ -1,0 +1,1 @@
+export { ReaderLayout as default } from "../../features/shell/ReaderLayout";

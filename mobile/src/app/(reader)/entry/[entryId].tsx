@@ -1,0 +1,1 @@
+export { EditEntrySheet as default } from "../../../features/patterns/EditEntrySheet";

@@ -1,0 +1,1 @@
+export { PlayerSheet as default } from "../../features/player/PlayerSheet";

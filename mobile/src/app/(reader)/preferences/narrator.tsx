@@ -1,0 +1,1 @@
+export { NarratorScreen as default } from "../../../features/settings/NarratorScreen";

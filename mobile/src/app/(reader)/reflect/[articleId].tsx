@@ -1,0 +1,1 @@
+export { ReflectionSheet as default } from "../../../features/reflection/ReflectionSheet";

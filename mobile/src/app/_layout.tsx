@@ -1,0 +1,2 @@
+export { RenderErrorScreen as ErrorBoundary } from "../features/shell/ErrorScreens";
+export { RootLayout as default } from "../features/shell/RootLayout";

@@ -1,0 +1,47 @@
+import { useEffect, useState, type ReactNode } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { z } from "zod";
+import { Banner } from "../../components/ui/Banner";
+import { useSession } from "../../session/SessionContext";
+import type { ReaderStorage } from "../../storage/readerStorage";
+
+const REPORTED_COUNT_SLOT = { key: "reportedUnreadableCount", schema: z.int() };
+
+/** Resolves to the number of unreadable values, or to null when the reader has been told of them all. */
+async function findUnreportedCount(storage: ReaderStorage): Promise<number | null> {
+  const count = await storage.countUnreadableValues();
+  return count > ((await storage.readValue(REPORTED_COUNT_SLOT)) ?? 0) ? count : null;
+}
+
+export function UnreadableDataNotice(): ReactNode {
+  const { storage } = useSession();
+  const insets = useSafeAreaInsets();
+  const [unreadableCount, setUnreadableCount] = useState<number | null>(null);
+
+  useEffect(() => {
+    void findUnreportedCount(storage).then(setUnreadableCount);
+    return storage.observeUnreadableValues(
+      () => void findUnreportedCount(storage).then(setUnreadableCount),
+    );
+  }, [storage]);
+
+  if (unreadableCount === null) return null;
+
+  const dismissNotice = (): void => {
+    setUnreadableCount(null);
+    // If this write fails, the notice only appears again at the next launch.
+    storage.updateValue(REPORTED_COUNT_SLOT, () => unreadableCount).catch(() => undefined);
+  };
+
+  return (
+    <View className="bg-background px-gutter pt-2" style={{ paddingBottom: insets.bottom + 8 }}>
+      <Banner
+        icon="file-tray-outline"
+        title="Some saved data couldn’t be read"
+        message="It’s still on this phone, untouched. Everything else works as usual."
+        action={{ label: "OK", onPress: dismissNotice }}
+      />
+    </View>
+  );
+}
