@@ -14,7 +14,7 @@ interface MailStandInSettings {
 }
 
 interface MailBehavior {
-  isRejecting: boolean;
+  isRejecting?: boolean;
 }
 
 export interface MailStandIn {
