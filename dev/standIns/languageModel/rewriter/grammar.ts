@@ -1,3 +1,4 @@
+import { countWords } from "@softspoken/domain";
 import irregularVerbData from "./vocabulary/irregularVerbs.json";
 
 export const VERB_FORMS = ["base", "thirdPerson", "gerund", "past", "participle"] as const;
@@ -22,6 +23,11 @@ export function capitalizeText(text: string): string {
 
 export function uncapitalizeText(text: string): string {
   return text.charAt(0).toLowerCase() + text.slice(1);
+}
+
+/** Reports whether `text` has four or more words, and only short ones start in lowercase. */
+export function isTitleCase(text: string): boolean {
+  return countWords(text) >= 4 && !/(?:^| )[a-z]{4,}/.test(text);
 }
 
 export function isSentenceStart(precedingText: string): boolean {

@@ -3,6 +3,7 @@ import {
   capitalizeText,
   inflectVerb,
   isSentenceStart,
+  isTitleCase,
   joinWithArticleAgreement,
   VERB_FORMS,
   type VerbForm,
@@ -61,12 +62,15 @@ function replaceMatch(text: string, match: RegExpExecArray, rule: PhraseRule): s
   const [phrase] = match;
   const precedingText = text.slice(0, match.index);
   const followingText = text.slice(match.index + phrase.length);
-  if (isPartOfName(phrase, precedingText, followingText)) return text;
+  // In Title Case any noun or adjective could be a name, so only verbs are replaced.
+  const isTitleCaseVerb = rule.verbs.length > 0 && isTitleCase(text);
+  if (!isTitleCaseVerb && isPartOfName(phrase, precedingText, followingText)) return text;
 
   const form = detectVerbForm(rule.verbs, phrase, precedingText);
   const replacement = rule.replacement
     .replace(VERB_TOKEN, (_token, verb: string) => inflectVerb(verb, form))
     .replace(/\$(\d)/g, (_token, groupIndex: string) => match[Number(groupIndex)] ?? "")
+    .replace(/(?<= )[a-z]{4,}/g, (word) => (isTitleCaseVerb ? capitalizeText(word) : word))
     .trimEnd();
   const editedText = replacement ? replacement + followingText : followingText.replace(/^,? /, "");
   return joinWithArticleAgreement(

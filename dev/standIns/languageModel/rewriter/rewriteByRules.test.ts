@@ -36,6 +36,7 @@ describe("headlines", () => {
     ["BREAKING: Monster storm slams into Redby!", "Strong storm reaches Redby"],
     ["Horror as bridge collapses in Redby", "Bridge collapses in Redby"],
     ["Fury as Redby closes its pool", "Objections as Redby closes its pool"],
+    ["Shares Plummet After Massive Attack Tour Ends", "Shares Fall After Massive Attack Tour Ends"],
     ["Bus fares SKYROCKET by 20%", "Bus fares rise by 20%"],
   ])("%s becomes %s", (headline, expected) => {
     expect(rewriteByRules(headline, "Anxious", "headline")).toBe(expected);
@@ -51,6 +52,8 @@ describe("grammar", () => {
     ["article after a removal", "It was a terrifying ordeal.", "It was an ordeal."],
     ["article after a replacement", "It was a shock decision.", "It was an unexpected decision."],
     ["article before a number", "It was a stunning 8-0 win.", "It was an 8-0 win."],
+    ["article before an amount", "It cost a colossal £7 billion.", "It cost £7 billion."],
+    ["verb after a noun", "The company plummeted.", "The company fell."],
     ["capital after a removal", "Embattled coach Ann Roy left.", "Coach Ann Roy left."],
   ])("%s", (_name, text, expected) => {
     expect(rewritePassage(text)).toBe(expected);

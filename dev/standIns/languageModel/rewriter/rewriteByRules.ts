@@ -5,9 +5,12 @@ import { applyPhraseRules, compilePhraseRules, type PhraseRule } from "./phraseR
 import { selectMoodPreset } from "./selectMoodPreset";
 import { restructureSentence } from "./sentenceRules";
 import headlinePhrases from "./vocabulary/headlinePhrases.json";
+import plainVerbs from "./vocabulary/plainVerbs.json";
 import plainWords from "./vocabulary/plainWords.json";
+import sensationalAdjectives from "./vocabulary/sensationalAdjectives.json";
+import sensationalNouns from "./vocabulary/sensationalNouns.json";
 import sensationalPhrases from "./vocabulary/sensationalPhrases.json";
-import sensationalWords from "./vocabulary/sensationalWords.json";
+import sensationalVerbs from "./vocabulary/sensationalVerbs.json";
 import { createPattern } from "./vocabularyLookup";
 
 type TextKind = "headline" | "passage";
@@ -23,7 +26,10 @@ function getPhraseRules(preset: MoodPreset, kind: TextKind): PhraseRule[] {
   // Phrases precede single words, so that an idiom is replaced whole.
   const vocabulary = {
     ...sensationalPhrases,
-    ...sensationalWords,
+    ...sensationalVerbs,
+    ...sensationalAdjectives,
+    ...sensationalNouns,
+    ...plainVerbs,
     ...plainWords,
     ...(kind === "headline" ? headlinePhrases : {}),
   };
