@@ -15,6 +15,7 @@ import { checkQuotations } from "./rules/quotations";
 import { checkReassurance } from "./rules/reassurance";
 import { checkRoles } from "./rules/roles";
 import type { Rule } from "./rules/rule";
+import { checkSubjects } from "./rules/subjects";
 import { checkSwaps } from "./rules/swaps";
 import { checkUnits } from "./rules/units";
 import type { Fact, FactCheckResult } from "./types";
@@ -28,6 +29,7 @@ const RULES: Record<string, Rule> = {
   quotations: checkQuotations,
   swaps: checkSwaps,
   roles: checkRoles,
+  subjects: checkSubjects,
   outcomes: checkOutcomes,
   negation: checkNegation,
   negativePrefixes: checkNegativePrefixes,

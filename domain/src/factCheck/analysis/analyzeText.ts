@@ -2,22 +2,29 @@ import { collapseWhitespace } from "../../text";
 import { groupBy } from "./collections";
 import { extractDates, type DateMention } from "./extractDates";
 import { extractNames, findPlaces, type Name } from "./extractNames";
+import { extractOutcomes } from "./extractOutcomes";
 import { extractQuantities, type Quantity } from "./extractQuantities";
 import { extractQuotations, type Quotation } from "./extractQuotations";
-import { groupBySentence, tokenize, type Token, type TokenRange } from "./tokenize";
+import type { PhraseMatch } from "./phrases";
+import {
+  groupBySentence,
+  tokenize,
+  type Token,
+  type TokenizedText,
+  type TokenRange,
+} from "./tokenize";
 
 /** Everything that the rules read from one text, computed once. */
-export interface AnalyzedText {
+export interface AnalyzedText extends TokenizedText {
   source: string;
-  tokens: Token[];
   sentences: Token[][];
-  tokensByStem: ReadonlyMap<string, Token[]>;
   quantities: Quantity[];
   quantitiesByKey: ReadonlyMap<string, Quantity[]>;
   dates: DateMention[];
   /** A place identifier by token index. */
   places: ReadonlyMap<number, string>;
   names: Name[];
+  outcomes: PhraseMatch<string>[];
   quotations: Quotation[];
 }
 
@@ -26,26 +33,29 @@ export function getTokens(tokens: readonly Token[], range: TokenRange): Token[] 
 }
 
 export function analyzeText(source: string): AnalyzedText {
-  const tokens = tokenize(source);
-  const quantities = extractQuantities(tokens);
-  const dates = extractDates(tokens);
-  const places = findPlaces(tokens);
+  const tokenized = tokenize(source);
+  const { tokens, tokensByStem } = tokenized;
+  const quantities = extractQuantities(tokenized);
+  const dates = extractDates(tokenized);
+  const places = findPlaces(tokenized);
   const nonNameIndexes = new Set(
     [...quantities, ...dates].flatMap((range) =>
       getTokens(tokens, range).map(({ index }) => index),
     ),
   );
   const isHeadline = !/\.["”’']?(?:\s|$)/.test(source);
+  const names = extractNames(tokens, places, nonNameIndexes, isHeadline);
   return {
     source,
     tokens,
     sentences: groupBySentence(tokens),
-    tokensByStem: groupBy(tokens, (token) => token.stem),
+    tokensByStem,
     quantities,
     quantitiesByKey: groupBy(quantities, (quantity) => quantity.key),
     dates,
     places,
-    names: extractNames(tokens, places, nonNameIndexes, isHeadline),
+    names,
+    outcomes: extractOutcomes(tokenized, names),
     quotations: extractQuotations(source, tokens),
   };
 }
@@ -63,12 +73,14 @@ export function getNeighbors(
   radius: number,
   scope: "clauseIndex" | "sentenceIndex",
 ): Token[] {
-  const before = tokens.slice(Math.max(0, range.startIndex - radius), range.startIndex);
-  const after = tokens.slice(range.endIndex, range.endIndex + radius);
-  return [
-    ...before.filter((token) => token[scope] === tokens[range.startIndex]?.[scope]),
-    ...after.filter((token) => token[scope] === tokens[range.endIndex - 1]?.[scope]),
-  ];
+  const neighbors: Token[] = [];
+  for (const token of tokens.slice(Math.max(0, range.startIndex - radius), range.startIndex)) {
+    if (token[scope] === tokens[range.startIndex]?.[scope]) neighbors.push(token);
+  }
+  for (const token of tokens.slice(range.endIndex, range.endIndex + radius)) {
+    if (token[scope] === tokens[range.endIndex - 1]?.[scope]) neighbors.push(token);
+  }
+  return neighbors;
 }
 
 export function getContentStems(tokens: readonly Token[]): string[] {

@@ -1,6 +1,6 @@
 import { COUNTED_WORDS, PLURAL_WORDS } from "../vocabulary/numbers";
 import { getSourceText, type AnalyzedText } from "./analyzeText";
-import type { Quantity } from "./extractQuantities";
+import { isYear, type Quantity } from "./extractQuantities";
 import { isAttached, type Token, type TokenRange } from "./tokenize";
 
 const MAX_JOINED_TOKEN_COUNT = 6;
@@ -21,11 +21,6 @@ function countNounWords(tokens: readonly Token[], startIndex: number): number {
     if (!token.isContentWord && !(token.key === "of" && wordCount === 1)) return 0;
   }
   return 0;
-}
-
-export function isYear({ number, unit, scale }: Quantity, tokens: readonly Token[]): boolean {
-  const text = tokens[number.endIndex - 1]?.text ?? "";
-  return unit === undefined && scale === 1 && /^(?:1[5-9]|20)\d\d$/.test(text);
 }
 
 function extendOverJoinedTokens(tokens: readonly Token[], range: TokenRange): TokenRange {

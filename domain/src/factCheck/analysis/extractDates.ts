@@ -7,7 +7,7 @@ import {
   WEEKDAYS,
 } from "../vocabulary/dates";
 import { findPhrases, indexPhrases, type PhraseMatch } from "./phrases";
-import { isCapitalized, type Token } from "./tokenize";
+import { type TokenizedText, type Token } from "./tokenize";
 
 /** A weekday, month or relative date. Days, years and times are quantities. */
 export interface DateMention extends PhraseMatch<string> {
@@ -26,13 +26,14 @@ function isDate(tokens: readonly Token[], { startIndex }: PhraseMatch<string>): 
     previous?.type === "number" ||
     tokens[startIndex + 1]?.type === "number" ||
     MONTH_PREFIXES.has(previous?.key ?? "");
-  return isCapitalized(token) && hasDateContext;
+  return token.isCapitalized && hasDateContext;
 }
 
-export function extractDates(tokens: readonly Token[]): DateMention[] {
-  const dates = findPhrases(tokens, DATE_INDEX).filter((match) => isDate(tokens, match));
+export function extractDates(text: TokenizedText): DateMention[] {
+  const { tokens } = text;
+  const dates = findPhrases(text, DATE_INDEX).filter((match) => isDate(tokens, match));
   return [
     ...dates.map((match) => ({ ...match, isOptional: false })),
-    ...findPhrases(tokens, PARAPHRASE_INDEX).map((match) => ({ ...match, isOptional: true })),
+    ...findPhrases(text, PARAPHRASE_INDEX).map((match) => ({ ...match, isOptional: true })),
   ];
 }

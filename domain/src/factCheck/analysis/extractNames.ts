@@ -14,7 +14,7 @@ import { findPhrases, indexPhrases } from "./phrases";
 import {
   groupBySentence,
   isAttached,
-  isCapitalized,
+  type TokenizedText,
   type Token,
   type TokenRange,
 } from "./tokenize";
@@ -30,12 +30,13 @@ const PLACE_INDEX = indexPhrases(PLACES.map((aliases) => [aliases, aliases] as c
 const MIN_TITLE_CASE_WORD_COUNT = 2;
 
 /** Maps the index of each token within a known place to an identifier of that place. */
-export function findPlaces(tokens: readonly Token[]): Map<number, string> {
+export function findPlaces(text: TokenizedText): Map<number, string> {
+  const { tokens } = text;
   const places = new Map<number, string>();
-  for (const { label, startIndex, endIndex } of findPhrases(tokens, PLACE_INDEX)) {
+  for (const { label, startIndex, endIndex } of findPhrases(text, PLACE_INDEX)) {
     const words = tokens.slice(startIndex, endIndex);
     // Lowercase "us", "turkey" and "polish" are not places.
-    if (words.every((word) => isCapitalized(word) && word.text !== "Us")) {
+    if (words.every((word) => word.isCapitalized && word.text !== "Us")) {
       for (const word of words) places.set(word.index, label);
     }
   }
@@ -120,6 +121,7 @@ export function extractNames(
   const candidates = tokens.filter(
     ({ index, key, text }) =>
       key.length > 1 &&
+      text !== key &&
       /\p{Lu}/u.test(text) &&
       !excludedIndexes.has(index) &&
       !TITLES.has(key) &&

@@ -16,7 +16,7 @@ import {
 } from "../vocabulary/numbers";
 import { parseNumber, type ParsedNumber } from "./parseNumber";
 import { findPhrases, indexPhrases, matchPhrase, type PhraseMatch } from "./phrases";
-import { isAttached, type Token, type TokenRange } from "./tokenize";
+import { isAttached, type TokenizedText, type Token, type TokenRange } from "./tokenize";
 
 /** A number with its currency, scale and unit. The range excludes the bound. */
 export interface Quantity extends TokenRange {
@@ -48,6 +48,11 @@ const MIN_ROUNDED_AMOUNT = 20;
 
 export function isDuration({ unit }: Quantity): boolean {
   return unit !== undefined && unit in DURATION_UNITS;
+}
+
+export function isYear({ number, unit, scale }: Quantity, tokens: readonly Token[]): boolean {
+  const text = tokens[number.endIndex - 1]?.text ?? "";
+  return unit === undefined && scale === 1 && /^(?:1[5-9]|20)\d\d$/.test(text);
 }
 
 function readScale(
@@ -144,16 +149,22 @@ function readBound(
   const before = isAttached(tokens[index]) ? boundsByEndIndex.get(index) : undefined;
   const bound = before ?? matchPhrase(tokens, quantity.endIndex, BOUND_AFTER_INDEX);
   if (!bound) return undefined;
+  // "The run-up to 2020" ends a compound with the first word of a bound.
+  if (before && tokens[before.startIndex]?.gap === "-") return undefined;
   const followsFiller = before !== undefined && index < quantity.startIndex;
   const isSingleWord = bound.endIndex - bound.startIndex === 1;
   const word = tokens[bound.startIndex]?.key ?? "";
   const isOverLargeAmount =
     word === "over" && Number(quantity.key) >= MIN_ROUNDED_AMOUNT && !isDuration(quantity);
   const isPreposition = AMBIGUOUS_BOUNDS.has(word) && !isOverLargeAmount;
-  return { ...bound, isAmbiguous: isSingleWord && (isPreposition || followsFiller) };
+  return {
+    ...bound,
+    isAmbiguous: isYear(quantity, tokens) || (isSingleWord && (isPreposition || followsFiller)),
+  };
 }
 
-export function extractQuantities(tokens: readonly Token[]): Quantity[] {
+export function extractQuantities(text: TokenizedText): Quantity[] {
+  const { tokens } = text;
   const quantities: Quantity[] = [];
   let nextIndex = 0;
   for (const token of tokens) {
@@ -163,7 +174,7 @@ export function extractQuantities(tokens: readonly Token[]): Quantity[] {
     nextIndex = quantity.endIndex;
   }
   const boundsByEndIndex = new Map(
-    findPhrases(tokens, BOUND_BEFORE_INDEX).map((bound) => [bound.endIndex, bound]),
+    findPhrases(text, BOUND_BEFORE_INDEX).map((bound) => [bound.endIndex, bound]),
   );
   return quantities.map((quantity, index) => ({
     ...completeRange(tokens, quantity, quantities[index + 1]),

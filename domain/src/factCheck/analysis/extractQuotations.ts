@@ -7,7 +7,9 @@ export interface Quotation extends TokenRange {
 
 type Offsets = [startOffset: number, endOffset: number];
 
-const MARK = /["“”«»'‘’\n]/g;
+const MARK = /['‘’]{2}|["“”«»'‘’\n]/g;
+/** Wire copy also writes a double mark as two single ones. */
+const DOUBLE_MARK = /^(?:["“”«»\n]|..)$/;
 const WORD_CHARACTER = /[\p{L}\p{N}]/u;
 const BEFORE_OPENING_MARK = /^[\s([—–:-]?$/;
 
@@ -20,14 +22,14 @@ function findQuotedOffsets(source: string): Offsets[] {
   let doubleStart: number | undefined;
   let singleStart: number | undefined;
   for (const { 0: mark, index } of `${source}\n`.matchAll(MARK)) {
-    const [before, after] = [source[index - 1] ?? "", source[index + 1] ?? ""];
+    const [before, after] = [source[index - 1] ?? "", source[index + mark.length] ?? ""];
     const canOpen = BEFORE_OPENING_MARK.test(before) && /\S/.test(after);
-    if (mark === "\n" || /["“”«»]/.test(mark)) {
+    if (DOUBLE_MARK.test(mark)) {
       if (doubleStart !== undefined) {
         spans.push([doubleStart, index]);
         doubleStart = undefined;
-      } else if (/[“«]/.test(mark) || (mark === '"' && canOpen)) {
-        doubleStart = index + 1;
+      } else if (/[“«]/.test(mark) || (canOpen && /^["'‘]/.test(mark))) {
+        doubleStart = index + mark.length;
       }
       singleStart = undefined;
     } else if (doubleStart === undefined) {

@@ -1,7 +1,7 @@
 import type { QualifierVocabulary } from "../vocabulary/qualifiers";
 import { getContentStems, getNeighbors, getSourceText, type AnalyzedText } from "./analyzeText";
 import { findPhrases, indexPhrases, type PhraseIndex, type PhraseMatch } from "./phrases";
-import { isAttached, isCapitalized, type Token } from "./tokenize";
+import { isAttached, type Token } from "./tokenize";
 
 type Role = keyof QualifierVocabulary;
 
@@ -29,11 +29,11 @@ export function indexQualifiers(vocabulary: QualifierVocabulary): PhraseIndex<Ro
 /** Recognises "No. 10", and "May" as a month or surname outside a Title Case headline. */
 function isHomonym(token: Token | undefined, next: Token | undefined): boolean {
   if (token?.text === "No") return next?.type === "number";
-  return token?.text === "May" && !(isAttached(next) && isCapitalized(next));
+  return token?.text === "May" && !(isAttached(next) && next.isCapitalized);
 }
 
 export function findQualifiers(text: AnalyzedText, index: PhraseIndex<Role>): QualifiedText {
-  const qualifiers = findPhrases(text.tokens, index).filter(
+  const qualifiers = findPhrases(text, index).filter(
     ({ startIndex }) => !isHomonym(text.tokens[startIndex], text.tokens[startIndex + 1]),
   );
   return {
@@ -61,6 +61,7 @@ function findHead({ tokens }: AnalyzedText, { endIndex }: PhraseMatch<Role>): To
 function findCounterparts(source: AnalyzedText, head: Token, target: AnalyzedText): Token[] {
   const candidates = target.tokensByStem.get(head.stem) ?? [];
   if (candidates.length > MAX_CANDIDATE_COUNT) return [];
+
   const context = new Set(getContext(source, head));
   const scores = candidates.map(
     (token) => getContext(target, token).filter((stem) => context.has(stem)).length,
@@ -79,6 +80,8 @@ function getNearbyQualifiers({ text, qualifierIndexes }: QualifiedText, token: T
 
 /** Returns the qualified statements of `source` that `target` repeats without a qualifier. */
 export function findDroppedQualifiers(source: QualifiedText, target: QualifiedText): string[] {
+  // With as many markers in `target`, the statement was reworded around its marker.
+  if (target.markers.length >= source.markers.length) return [];
   return source.markers.flatMap((marker) => {
     const head = findHead(source.text, marker);
     if (!head) return [];

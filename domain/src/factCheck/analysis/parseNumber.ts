@@ -57,8 +57,10 @@ export function parseNumber(tokens: readonly Token[], token: Token): ParsedNumbe
   if (token.type === "number") return parseDigits(tokens, token);
   const { key, index } = token;
   const endIndex = index + 1;
-  if (VAGUE_MAGNITUDES.has(key))
-    return { value: Number.NaN, literal: key, form: "vague", endIndex };
+  // A scale without a number, as in "several thousand", equals its plural.
+  const plural = SCALES.has(key) ? `${key}s` : key;
+  if (VAGUE_MAGNITUDES.has(plural))
+    return { value: Number.NaN, literal: plural, form: "vague", endIndex };
   const ordinal = ORDINALS.get(key);
   if (ordinal !== undefined) return { value: ordinal, literal: "", form: "ordinal", endIndex };
   const implied = IMPLIED_NUMBERS.get(key);

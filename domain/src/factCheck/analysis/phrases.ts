@@ -1,6 +1,6 @@
 import { parseList } from "../vocabulary/parseList";
 import { stemWord } from "./stemWord";
-import type { Token, TokenRange } from "./tokenize";
+import type { Token, TokenizedText, TokenRange } from "./tokenize";
 
 interface Phrase<Label> {
   label: Label;
@@ -54,14 +54,20 @@ export function matchPhrase<Label>(
 
 /** Returns the longest matches from left to right, without overlaps. */
 export function findPhrases<Label>(
-  tokens: readonly Token[],
+  { tokens, tokensByStem }: TokenizedText,
   index: PhraseIndex<Label>,
 ): PhraseMatch<Label>[] {
+  const startIndexes: number[] = [];
+  for (const stem of index.keys()) {
+    for (const token of tokensByStem.get(stem) ?? []) startIndexes.push(token.index);
+  }
   const matches: PhraseMatch<Label>[] = [];
-  for (let startIndex = 0; startIndex < tokens.length;) {
-    const match = matchPhrase(tokens, startIndex, index);
-    if (match) matches.push(match);
-    startIndex = match?.endIndex ?? startIndex + 1;
+  let nextIndex = 0;
+  for (const startIndex of startIndexes.sort((a, b) => a - b)) {
+    const match = startIndex >= nextIndex ? matchPhrase(tokens, startIndex, index) : undefined;
+    if (!match) continue;
+    matches.push(match);
+    nextIndex = match.endIndex;
   }
   return matches;
 }

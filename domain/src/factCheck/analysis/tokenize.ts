@@ -4,15 +4,23 @@ import {
   FUNCTION_WORDS,
   NEGATED_AUXILIARIES,
 } from "../vocabulary/grammar";
+import { groupBy } from "./collections";
 import { stemWord } from "./stemWord";
 
-export interface Token {
+/** What the spelling of a token shows, wherever it stands. */
+interface Lexeme {
   /** As written, without a possessive or contracted ending. */
   text: string;
   /** `text` in lowercase without accents or dots, so "U.S." and "US" are equal. */
   key: string;
   stem: string;
   type: "word" | "number" | "symbol";
+  /** False for numbers, symbols and function words. */
+  isContentWord: boolean;
+  isCapitalized: boolean;
+}
+
+export interface Token extends Lexeme {
   /** The whitespace and punctuation between the previous token and this one. */
   gap: string;
   index: number;
@@ -20,8 +28,11 @@ export interface Token {
   endOffset: number;
   sentenceIndex: number;
   clauseIndex: number;
-  /** False for numbers, symbols and function words. */
-  isContentWord: boolean;
+}
+
+export interface TokenizedText {
+  tokens: Token[];
+  tokensByStem: ReadonlyMap<string, Token[]>;
 }
 
 /** The tokens from `startIndex` up to, but not including, `endIndex`. */
@@ -47,66 +58,87 @@ function normalizeWord(word: string): string {
   return lowercase.normalize("NFD").replace(/[\u0300-\u036f.'’]/g, "");
 }
 
-/** Returns two keys for a negative contraction, so "didn't" equals "did not". */
-function getWordKeys(word: string): string[] {
-  const key = normalizeWord(word);
-  if (!NEGATED_WORD.test(word)) return [key];
-  return [NEGATED_AUXILIARIES.get(key) ?? key.slice(0, -2), "not"];
+function createLexeme(text: string, key: string, type: Token["type"]): Lexeme {
+  const isContentWord = type === "word" && key.length > 1 && !FUNCTION_WORDS.has(key);
+  return {
+    text,
+    key,
+    stem: stemWord(key),
+    type,
+    isContentWord,
+    isCapitalized: text !== key && /^\p{Lu}/u.test(text),
+  };
 }
 
-export function isCapitalized(token: Token): boolean {
-  return /^\p{Lu}/u.test(token.text);
+/** Returns two lexemes for a negative contraction, so "didn't" equals "did not". */
+function readLexemes(match: RegExpExecArray): Lexeme[] {
+  const [written, number, symbol] = match;
+  if (number ?? symbol) return [createLexeme(written, written, number ? "number" : "symbol")];
+  if (written !== "cannot" && /^[a-z]+$/.test(written))
+    return [createLexeme(written, written, "word")];
+  const text = written.replace(CLITIC, "");
+  const key = normalizeWord(text);
+  if (!NEGATED_WORD.test(text)) return [createLexeme(text, key, "word")];
+  const auxiliary = NEGATED_AUXILIARIES.get(key) ?? key.slice(0, -2);
+  return [createLexeme(text, auxiliary, "word"), createLexeme("not", "not", "word")];
 }
 
-function startsSentence(previous: Token, gap: string, text: string): boolean {
-  if (gap.includes("\n")) return true;
-  if (!/\s/.test(gap) || /^\p{Ll}+$/u.test(text)) return false;
-  if (previous.text.endsWith(".")) {
-    return /^\p{Lu}/u.test(text) && FUNCTION_WORDS.has(text.toLowerCase());
+function startsSentence(previous: Token, gap: string, lexeme: Lexeme): boolean {
+  if (gap === " ") {
+    return previous.text.endsWith(".") && lexeme.isCapitalized && FUNCTION_WORDS.has(lexeme.key);
   }
+  if (gap.includes("\n")) return true;
+  if (!/\s/.test(gap) || /^\p{Ll}+$/u.test(lexeme.text)) return false;
   const isAbbreviation =
-    isCapitalized(previous) && (previous.text.length === 1 || ABBREVIATIONS.has(previous.key));
+    previous.isCapitalized && (previous.text.length === 1 || ABBREVIATIONS.has(previous.key));
   return isAbbreviation ? /[!?]/.test(gap) : /[.!?…]/.test(gap);
 }
 
-export function tokenize(source: string): Token[] {
+function startsClause(gap: string, lexeme: Lexeme): boolean {
+  return CLAUSE_CONJUNCTIONS.has(lexeme.key) || (gap !== " " && /[,;:()—–]| - /.test(gap));
+}
+
+export function tokenize(source: string): TokenizedText {
   const tokens: Token[] = [];
+  // Most words repeat, and stemming is the slowest step of the check.
+  const lexemesByText = new Map<string, Lexeme[]>();
   let sentenceIndex = 0;
   let clauseIndex = 0;
-  let previousEndOffset = 0;
   for (const match of source.matchAll(TOKEN)) {
-    const type = match[1] ? "number" : match[2] ? "symbol" : "word";
-    const text = match[0].replace(CLITIC, "");
-    const gap = source.slice(previousEndOffset, match.index);
-    const previous = tokens[tokens.length - 1];
-    const keys = type === "word" ? getWordKeys(text) : [text];
-    const isNewSentence = previous !== undefined && startsSentence(previous, gap, text);
-    if (isNewSentence) sentenceIndex++;
-    if (isNewSentence || /[,;:()—–]| - /.test(gap) || CLAUSE_CONJUNCTIONS.has(text)) clauseIndex++;
-    keys.forEach((key, keyIndex) => {
+    let lexemes = lexemesByText.get(match[0]);
+    if (!lexemes) {
+      lexemes = readLexemes(match);
+      lexemesByText.set(match[0], lexemes);
+    }
+    for (const lexeme of lexemes) {
+      const previous = tokens[tokens.length - 1];
+      // A clitic stays in the gap, where it separates "Musk's SpaceX" into two names.
+      const gap = source.slice(previous?.endOffset ?? 0, match.index);
+      const isNewSentence = previous !== undefined && startsSentence(previous, gap, lexeme);
+      if (isNewSentence) sentenceIndex++;
+      if (isNewSentence || startsClause(gap, lexeme)) clauseIndex++;
       tokens.push({
-        text: keyIndex === 0 ? text : key,
-        key,
-        stem: stemWord(key),
-        type,
-        gap: keyIndex === 0 ? gap : "",
+        text: lexeme.text,
+        key: lexeme.key,
+        stem: lexeme.stem,
+        type: lexeme.type,
+        isContentWord: lexeme.isContentWord,
+        isCapitalized: lexeme.isCapitalized,
+        gap,
         index: tokens.length,
         startOffset: match.index,
-        endOffset: match.index + text.length,
+        endOffset: match.index + (lexemes[0]?.text.length ?? 0),
         sentenceIndex,
         clauseIndex,
-        isContentWord: type === "word" && key.length > 1 && !FUNCTION_WORDS.has(key),
       });
-    });
-    // A clitic stays in the next gap, where it separates "Musk's SpaceX" into two names.
-    previousEndOffset = match.index + text.length;
+    }
   }
-  return tokens;
+  return { tokens, tokensByStem: groupBy(tokens, (token) => token.stem) };
 }
 
 /** Whether only a space or a hyphen separates `token` from the token before it. */
 export function isAttached(token: Token | undefined): token is Token {
-  return token !== undefined && /^[^\S\n]*$|^[-‑/]$/.test(token.gap);
+  return token !== undefined && (token.gap === " " || /^[^\S\n]*$|^[-‑/]$/.test(token.gap));
 }
 
 export function groupBySentence(tokens: readonly Token[]): Token[][] {

@@ -1,6 +1,5 @@
 import { getSourceText, type AnalyzedText } from "../analysis/analyzeText";
-import { isYear } from "../analysis/describeQuantity";
-import type { Quantity } from "../analysis/extractQuantities";
+import { isYear, type Quantity } from "../analysis/extractQuantities";
 import type { TokenRange } from "../analysis/tokenize";
 import { MONTHS } from "../vocabulary/dates";
 

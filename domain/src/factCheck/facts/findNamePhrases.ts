@@ -1,8 +1,9 @@
 import { getTokens, type AnalyzedText } from "../analysis/analyzeText";
 import { deduplicateBy } from "../analysis/collections";
-import { getQuantityPhrase, isYear } from "../analysis/describeQuantity";
+import { getQuantityPhrase } from "../analysis/describeQuantity";
 import { isUppercase } from "../analysis/extractNames";
-import { isAttached, isCapitalized, type Token, type TokenRange } from "../analysis/tokenize";
+import { isYear } from "../analysis/extractQuantities";
+import { isAttached, type Token, type TokenRange } from "../analysis/tokenize";
 import { MINOR_WORDS } from "../vocabulary/grammar";
 import { INSTITUTIONS, NAME_PARTICLES, TITLES } from "../vocabulary/names";
 
@@ -16,7 +17,7 @@ function isLink(tokens: readonly Token[], index: number): boolean {
 
 /** Whether `token` ends a name although it is no name alone: "Theresa May", "Foreign Secretary". */
 function isSuffix(token: Token | undefined): boolean {
-  if (!isAttached(token) || !isCapitalized(token) || isUppercase(token)) return false;
+  if (!isAttached(token) || !token.isCapitalized || isUppercase(token)) return false;
   return (
     TITLES.has(token.key) ||
     (!token.isContentWord && !MINOR_WORDS.has(token.key) && token.key !== "i")

@@ -1,7 +1,7 @@
 import { getSourceText, getTokens, type AnalyzedText } from "../analysis/analyzeText";
 import { deduplicateBy } from "../analysis/collections";
-import { getQuantityPhrase, isYear } from "../analysis/describeQuantity";
-import type { Quantity } from "../analysis/extractQuantities";
+import { getQuantityPhrase } from "../analysis/describeQuantity";
+import { isYear, type Quantity } from "../analysis/extractQuantities";
 import type { Token, TokenRange } from "../analysis/tokenize";
 import type { Fact } from "../types";
 import { CLOCK_UNITS } from "../vocabulary/numbers";

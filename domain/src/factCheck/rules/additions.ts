@@ -10,8 +10,8 @@ const MIN_REWORDED_SHARE = 0.7;
 /** Words that share this many first letters count as related: "protester" and "protest". */
 const PREFIX_LENGTH = 5;
 
-function getPrefix(token: Token): string {
-  return token.stem.slice(0, PREFIX_LENGTH);
+function getPrefix(stem: string): string {
+  return stem.slice(0, PREFIX_LENGTH);
 }
 
 /** Returns the sentences of `source` in which at least `minShare` of the words are not in `target`. */
@@ -20,27 +20,36 @@ function findUnmatchedSentences(
   target: AnalyzedText,
   minShare: number,
 ): Token[][] {
-  const targetPrefixes = new Set(target.tokens.map(getPrefix));
+  const targetPrefixes = new Set([...target.tokensByStem.keys()].map(getPrefix));
   return source.sentences.filter((sentence) => {
     const words = sentence.filter((token) => token.isContentWord || token.type === "number");
-    const newWordCount = words.filter((word) => !targetPrefixes.has(getPrefix(word))).length;
+    const newWordCount = words.filter((word) => !targetPrefixes.has(getPrefix(word.stem))).length;
     return newWordCount >= MIN_NEW_WORD_COUNT && newWordCount >= words.length * minShare;
   });
 }
 
-function isQuestion({ source }: AnalyzedText, sentence: readonly Token[]): boolean {
-  return source[sentence[sentence.length - 1]?.endOffset ?? 0] === "?";
+function isQuestion({ source }: AnalyzedText, sentence: readonly Token[] = []): boolean {
+  const lastToken = sentence[sentence.length - 1];
+  return lastToken !== undefined && source[lastToken.endOffset] === "?";
+}
+
+/** Whether `sentence` only asks a question, or leads into a question or a quotation. */
+function isTransition(text: AnalyzedText, sentence: readonly Token[]): boolean {
+  const next = text.sentences[(sentence[0]?.sentenceIndex ?? 0) + 1];
+  const precedesQuotation = /\s["“‘]$/.test(next?.[0]?.gap ?? "");
+  return isQuestion(text, sentence) || isQuestion(text, next) || precedesQuotation;
 }
 
 /** The rewrite adds no statement that has nothing in common with the original. */
 export function checkAdditions(original: AnalyzedText, rewrite: AnalyzedText): Finding[] {
-  // When an original sentence is gone too, the new sentence is probably its paraphrase.
-  if (findUnmatchedSentences(original, rewrite, MIN_REWORDED_SHARE).length > 0) return [];
   const added = findUnmatchedSentences(rewrite, original, MIN_ADDED_SHARE)
-    .filter((sentence) => !isQuestion(rewrite, sentence))
+    .filter((sentence) => !isTransition(rewrite, sentence))
     .map((sentence) => {
       const startIndex = sentence[0]?.index ?? 0;
       return getSourceText(rewrite, { startIndex, endIndex: startIndex + sentence.length });
     });
-  return toFindings("added", added);
+  if (added.length === 0) return [];
+  // When an original sentence is gone too, the new sentence is probably its paraphrase.
+  const isParaphrase = findUnmatchedSentences(original, rewrite, MIN_REWORDED_SHARE).length > 0;
+  return isParaphrase ? [] : toFindings("added", added);
 }

@@ -1,13 +1,17 @@
 import { getNeighbors, getSourceText, type AnalyzedText } from "../analysis/analyzeText";
-import { groupBy } from "../analysis/collections";
+import { appendToGroup, groupBy } from "../analysis/collections";
 import { indexPhrases, matchPhrase, type PhraseIndex, type PhraseMatch } from "../analysis/phrases";
 import { CATEGORIES } from "../vocabulary/categories";
 import { OPPOSITES } from "../vocabulary/opposites";
 import { toFindings, type Finding } from "./rule";
 
-/** A phrase of one contrast, labelled with the index of its meaning. */
-interface Term extends PhraseMatch<number> {
-  contrast: PhraseIndex<number>;
+/** Mutually exclusive meanings, each labelled with its index. */
+type Contrast = PhraseIndex<number>;
+
+/** One occurrence of a phrase of a contrast. */
+interface Term {
+  match: PhraseMatch<number>;
+  meaning: number;
   /** The stems of the nearby words. */
   context: string[];
   /** The stems of the tokens directly before and after. */
@@ -31,28 +35,31 @@ const CONTRASTS_BY_STEM = groupBy(
   ({ stem }) => stem,
 );
 
-function findTerms(text: AnalyzedText, other: AnalyzedText): Map<PhraseIndex<number>, Term[]> {
-  const terms = text.tokens.flatMap((token) =>
-    (CONTRASTS_BY_STEM.get(token.stem) ?? []).flatMap(({ contrast }): Term[] => {
-      const match = matchPhrase(text.tokens, token.index, contrast);
-      if (!match) return [];
-      const neighbors = getNeighbors(text, match, CONTEXT_RADIUS, "sentenceIndex");
-      const getStem = (index: number): string =>
-        neighbors.find((word) => word.index === index)?.stem ?? "";
-      return [
-        {
-          ...match,
-          contrast,
-          context: neighbors
-            .filter((word) => word.isContentWord || word.type === "number")
-            .map((word) => word.stem),
-          adjacent: [getStem(match.startIndex - 1), getStem(match.endIndex)],
-          isUnique: token.isContentWord && !other.tokensByStem.has(token.stem),
-        },
-      ];
-    }),
-  );
-  return groupBy(terms, (term) => term.contrast);
+function findMatches({ tokens }: AnalyzedText): Map<Contrast, PhraseMatch<number>[]> {
+  const matchesByContrast = new Map<Contrast, PhraseMatch<number>[]>();
+  for (const { stem, index } of tokens) {
+    for (const { contrast } of CONTRASTS_BY_STEM.get(stem) ?? []) {
+      const match = matchPhrase(tokens, index, contrast);
+      if (match) appendToGroup(matchesByContrast, contrast, match);
+    }
+  }
+  return matchesByContrast;
+}
+
+function createTerm(match: PhraseMatch<number>, text: AnalyzedText, other: AnalyzedText): Term {
+  const neighbors = getNeighbors(text, match, CONTEXT_RADIUS, "sentenceIndex");
+  const getStem = (index: number): string =>
+    neighbors.find((word) => word.index === index)?.stem ?? "";
+  const token = text.tokens[match.startIndex];
+  return {
+    match,
+    meaning: match.label,
+    context: neighbors
+      .filter((word) => word.isContentWord || word.type === "number")
+      .map((word) => word.stem),
+    adjacent: [getStem(match.startIndex - 1), getStem(match.endIndex)],
+    isUnique: token !== undefined && token.isContentWord && !other.tokensByStem.has(token.stem),
+  };
 }
 
 function countSharedAdjacent(term: Term, other: Term): number {
@@ -61,7 +68,7 @@ function countSharedAdjacent(term: Term, other: Term): number {
 
 function getSimilarity(term: Term, other: Term): number {
   const sharedWordCount = term.context.filter((stem) => other.context.includes(stem)).length;
-  const bonus = term.label === other.label ? SAME_MEANING_BONUS : 0;
+  const bonus = term.meaning === other.meaning ? SAME_MEANING_BONUS : 0;
   return sharedWordCount + countSharedAdjacent(term, other) + bonus;
 }
 
@@ -76,33 +83,44 @@ function findCounterpart(term: Term, candidates: readonly Term[]): Term | undefi
  * clause ("A after B" is "B before A"). These count only when replaced in the same slot.
  */
 function isReplacement(term: Term, counterpart: Term): boolean {
-  if (term.label === counterpart.label) return false;
+  if (term.meaning === counterpart.meaning) return false;
   return (term.isUnique && counterpart.isUnique) || countSharedAdjacent(term, counterpart) === 2;
 }
 
 /** Leaves out the terms that `others` has with the same meaning in the same context. */
 function excludeUnchanged(terms: readonly Term[], others: readonly Term[]): Term[] {
-  const getKey = ({ label, context }: Term): string => `${label} ${context.join()}`;
+  const getKey = ({ meaning, context }: Term): string => `${meaning} ${context.join()}`;
   const otherKeys = new Set(others.map(getKey));
   return terms.filter((term) => !otherKeys.has(getKey(term)));
 }
 
+function findReplaced(originalTerms: readonly Term[], rewriteTerms: readonly Term[]): Term[] {
+  const before = excludeUnchanged(originalTerms, rewriteTerms);
+  const after = excludeUnchanged(rewriteTerms, originalTerms);
+  if (Math.min(before.length, after.length) > MAX_CANDIDATE_COUNT) return [];
+  // Each of the two terms must be the other's closest match.
+  return before.filter((term) => {
+    const counterpart = findCounterpart(term, after);
+    if (!counterpart || !isReplacement(term, counterpart)) return false;
+    return findCounterpart(counterpart, before) === term;
+  });
+}
+
 /** No word gives way to its opposite or to another member of its category: "rose" to "fell". */
 export function checkContrasts(original: AnalyzedText, rewrite: AnalyzedText): Finding[] {
-  const termsOfRewrite = findTerms(rewrite, original);
-  const replaced = [...findTerms(original, rewrite)].flatMap(([contrast, originalTerms]) => {
-    const rewriteTerms = termsOfRewrite.get(contrast) ?? [];
-    const before = excludeUnchanged(originalTerms, rewriteTerms);
-    const after = excludeUnchanged(rewriteTerms, originalTerms);
-    if (Math.min(before.length, after.length) > MAX_CANDIDATE_COUNT) return [];
-    return before.filter((term) => {
-      const counterpart = findCounterpart(term, after);
-      if (!counterpart || !isReplacement(term, counterpart)) return false;
-      return findCounterpart(counterpart, before) === term;
-    });
+  const rewriteMatches = findMatches(rewrite);
+  const replaced = [...findMatches(original)].flatMap(([contrast, before]) => {
+    const after = rewriteMatches.get(contrast) ?? [];
+    const getMeanings = (matches: PhraseMatch<number>[]): string =>
+      matches.map(({ label }) => label).join();
+    if (after.length === 0 || getMeanings(before) === getMeanings(after)) return [];
+    return findReplaced(
+      before.map((match) => createTerm(match, original, rewrite)),
+      after.map((match) => createTerm(match, rewrite, original)),
+    );
   });
   return toFindings(
     "changed",
-    replaced.map((term) => getSourceText(original, term)),
+    replaced.map(({ match }) => getSourceText(original, match)),
   );
 }

@@ -28,14 +28,19 @@ function hasReplacement(before: QualifiedText, after: QualifiedText): boolean {
   );
 }
 
-/** An allegation or a possibility does not become a fact. */
+function findDroppedHedges(before: QualifiedText, after: QualifiedText): string[] {
+  if (hasReplacement(before, after)) return findDroppedQualifiers(before, after);
+  return before.markers.map((marker) => getSourceText(before.text, marker));
+}
+
+/** An allegation or a possibility does not become a fact, nor a fact a possibility. */
 export function checkHedges(original: AnalyzedText, rewrite: AnalyzedText): Finding[] {
-  const dropped = HEDGE_INDEXES.flatMap((index) => {
+  return HEDGE_INDEXES.flatMap((index) => {
     const before = findQualifiers(original, index);
     const after = findQualifiers(rewrite, index);
-    return hasReplacement(before, after)
-      ? findDroppedQualifiers(before, after)
-      : before.markers.map((marker) => getSourceText(original, marker));
+    return [
+      ...toFindings("missing", findDroppedHedges(before, after)),
+      ...toFindings("added", findDroppedQualifiers(after, before)),
+    ];
   });
-  return toFindings("missing", dropped);
 }

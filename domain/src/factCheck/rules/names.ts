@@ -1,9 +1,9 @@
 import { getSourceText, type AnalyzedText } from "../analysis/analyzeText";
 import { isUppercase, type Name } from "../analysis/extractNames";
 import { stemWord } from "../analysis/stemWord";
-import { isCapitalized, type Token } from "../analysis/tokenize";
+import { type Token } from "../analysis/tokenize";
 import { MINOR_WORDS } from "../vocabulary/grammar";
-import { NAME_VARIANTS } from "../vocabulary/names";
+import { DESIGNATORS, NAME_VARIANTS } from "../vocabulary/names";
 import { toFindings, type Finding } from "./rule";
 
 const MAX_ACRONYM_LENGTH = 5;
@@ -23,8 +23,8 @@ function findPossibleAcronyms({ tokens }: AnalyzedText): Set<string> {
   const acronyms = new Set<string>();
   let words: Token[] = [];
   for (const token of tokens) {
-    if (MINOR_WORDS.has(token.key)) continue;
-    words = isCapitalized(token) ? [...words, token].slice(-MAX_ACRONYM_LENGTH) : [];
+    if (MINOR_WORDS.has(token.key) || (words.length === 0 && !token.isCapitalized)) continue;
+    words = token.isCapitalized ? [...words, token].slice(-MAX_ACRONYM_LENGTH) : [];
     for (let index = 0; index < words.length - 1; index++) {
       acronyms.add(getInitials(words.slice(index)));
     }
@@ -37,6 +37,11 @@ function findUnmatchedNames(
   names: readonly Name[],
   target: AnalyzedText,
 ): string[] {
+  // Most names occur word for word, and need none of the slower comparisons below.
+  const candidates = names.filter(
+    ({ words }) => !words.every(({ key, stem }) => key !== "us" && target.tokensByStem.has(stem)),
+  );
+  if (candidates.length === 0) return [];
   const targetWords = new Set(target.tokens.map(normalizeName));
   const targetPlaces = new Set(target.places.values());
   const targetAcronyms = findPossibleAcronyms(target);
@@ -46,6 +51,7 @@ function findUnmatchedNames(
     if (place !== undefined && targetPlaces.has(place)) return true;
     // The pronoun "us" does not keep "US".
     if (word.key === "us") return false;
+    if (DESIGNATORS.has(word.key)) return true;
     return (
       targetWords.has(normalizeName(word)) || (isUppercase(word) && targetAcronyms.has(word.key))
     );
@@ -54,7 +60,7 @@ function findUnmatchedNames(
     return target.tokensByStem.get(stemWord(getInitials(words)))?.some(isUppercase) ?? false;
   }
 
-  return names
+  return candidates
     .filter((name) => !name.words.every(hasWord) && !isAbbreviated(name))
     .map((name) => getSourceText(source, name));
 }

@@ -13,8 +13,9 @@ function getSlot({ tokens }: AnalyzedText, token: Token, stem: string): string {
 function findUnmatchedPrefixes(source: AnalyzedText, target: AnalyzedText): string[] {
   return source.tokens
     .filter((token) => {
+      if (target.tokensByStem.has(token.stem)) return false;
       const base = PREFIXED_WORD.exec(token.key)?.[1];
-      if (base === undefined || target.tokensByStem.has(token.stem)) return false;
+      if (base === undefined) return false;
       const stem = stemWord(base);
       const slot = getSlot(source, token, stem);
       return target.tokensByStem.get(stem)?.some((other) => getSlot(target, other, stem) === slot);

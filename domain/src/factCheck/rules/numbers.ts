@@ -1,6 +1,7 @@
 import type { AnalyzedText } from "../analysis/analyzeText";
 import { describeQuantity } from "../analysis/describeQuantity";
 import type { Quantity } from "../analysis/extractQuantities";
+import { isAttached } from "../analysis/tokenize";
 import { toFindings, type Finding } from "./rule";
 
 /** A rewrite may count what the original lists: "Ana and Ben" can become "the two friends". */
@@ -12,6 +13,11 @@ function getLiterals({ quantities }: AnalyzedText): Set<string> {
 
 function isDerivedCount({ number, key, unit }: Quantity): boolean {
   return number.form === "cardinal" && unit === undefined && Number(key) <= MAX_DERIVED_COUNT;
+}
+
+function getCountedStem({ tokens }: AnalyzedText, { endIndex }: Quantity): string | undefined {
+  const next = tokens[endIndex];
+  return isAttached(next) && next.isContentWord ? next.stem : undefined;
 }
 
 function countStatements(text: AnalyzedText, key: string): number {
@@ -37,7 +43,13 @@ export function checkNumbers(original: AnalyzedText, rewrite: AnalyzedText): Fin
   const unknown = rewrite.quantities.filter(
     ({ key, isOptional }) => !isOptional && !original.quantitiesByKey.has(key),
   );
-  const added = unknown.filter((quantity) => !isDerivedCount(quantity));
+  const countedStems = new Set(
+    original.quantities.map((quantity) => getCountedStem(original, quantity)),
+  );
+  const added = unknown.filter((quantity) => {
+    const stem = getCountedStem(rewrite, quantity);
+    return !isDerivedCount(quantity) || (stem !== undefined && countedStems.has(stem));
+  });
   // A repetition may come or go, but one of each means that a number replaced another.
   const hasGainedNumber = unknown.length > 0 || findLessFrequent(rewrite, original).length > 0;
   const replaced = hasGainedNumber ? findLessFrequent(original, rewrite) : [];

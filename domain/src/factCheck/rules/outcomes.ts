@@ -2,7 +2,6 @@ import { getNeighbors, getSourceText, type AnalyzedText } from "../analysis/anal
 import { groupBy } from "../analysis/collections";
 import { describeQuantity } from "../analysis/describeQuantity";
 import type { Quantity } from "../analysis/extractQuantities";
-import { findOutcomes } from "../analysis/findOutcomes";
 import { findPhrases, indexPhrases, type PhraseMatch } from "../analysis/phrases";
 import { isAttached, type Token } from "../analysis/tokenize";
 import { OUTCOMES } from "../vocabulary/outcomes";
@@ -21,9 +20,9 @@ const EXPRESSION_INDEXES = new Map(
 );
 const COUNT_CONTEXT_RADIUS = 7;
 
-function findExpressions({ tokens }: AnalyzedText, outcome: string): PhraseMatch<Certainty>[] {
+function findExpressions(text: AnalyzedText, outcome: string): PhraseMatch<Certainty>[] {
   const index = EXPRESSION_INDEXES.get(outcome);
-  return index ? findPhrases(tokens, index) : [];
+  return index ? findPhrases(text, index) : [];
 }
 
 /**
@@ -70,7 +69,7 @@ function findDetachedCounts(
 }
 
 function findSoftened(original: AnalyzedText, rewrite: AnalyzedText): string[] {
-  const statementsByOutcome = groupBy(findOutcomes(original), (statement) => statement.label);
+  const statementsByOutcome = groupBy(original.outcomes, (statement) => statement.label);
   return [...statementsByOutcome].flatMap(([outcome, statements]) => {
     const replacements = findReplacements(original, rewrite, outcome);
     if (replacements.length === 0) return statements.map((range) => getSourceText(original, range));
@@ -80,7 +79,7 @@ function findSoftened(original: AnalyzedText, rewrite: AnalyzedText): string[] {
 }
 
 function findInvented(original: AnalyzedText, rewrite: AnalyzedText): string[] {
-  return [...groupBy(findOutcomes(rewrite), (statement) => statement.label)]
+  return [...groupBy(rewrite.outcomes, (statement) => statement.label)]
     .filter(([outcome]) => findExpressions(original, outcome).length === 0)
     .flatMap(([, statements]) => statements.map((range) => getSourceText(rewrite, range)));
 }

@@ -1,27 +1,34 @@
 import { getTokens, type AnalyzedText } from "../analysis/analyzeText";
-import type { Token } from "../analysis/tokenize";
 import { compareBothWays, type Finding } from "./rule";
 
-function getWordPairs(tokens: readonly Token[]): string[] {
-  return tokens.slice(1).map((token, index) => `${tokens[index]?.key} ${token.key}`);
+/** Maps each of `words` to the words that directly follow it somewhere in `text`. */
+function findSuccessors(text: AnalyzedText, words: ReadonlySet<string>): Map<string, Set<string>> {
+  // Joining the quoted words lets an attribution interrupt them: "We will," she said, "rebuild."
+  const quotedTokens = text.quotations.flatMap((range) => getTokens(text.tokens, range));
+  const successors = new Map<string, Set<string>>();
+  for (const tokens of [text.tokens, quotedTokens]) {
+    tokens.forEach(({ key }, index) => {
+      if (!words.has(key)) return;
+      successors.set(
+        key,
+        (successors.get(key) ?? new Set<string>()).add(tokens[index + 1]?.key ?? ""),
+      );
+    });
+  }
+  return successors;
 }
 
 function findUnmatchedQuotations(source: AnalyzedText, target: AnalyzedText): string[] {
-  if (source.quotations.length === 0) return [];
-  // Joining the quoted words lets an attribution interrupt them: "We will," she said, "rebuild."
-  const quotedTokens = target.quotations.flatMap((range) => getTokens(target.tokens, range));
-  const targetPairs = new Set([...getWordPairs(target.tokens), ...getWordPairs(quotedTokens)]);
+  const quotedTokens = source.quotations.flatMap((range) => getTokens(source.tokens, range));
+  const successors = findSuccessors(target, new Set(quotedTokens.map((token) => token.key)));
   return source.quotations
-    .filter((quotation) => {
-      const tokens = getTokens(source.tokens, quotation);
-      const hasAllWords = tokens.every((token) => target.tokensByStem.has(token.stem));
-      const hasSameOrder = getWordPairs(tokens).every(
-        (pair, index) =>
-          targetPairs.has(pair) ||
-          tokens[index]?.sentenceIndex !== tokens[index + 1]?.sentenceIndex,
-      );
-      return !hasAllWords || !hasSameOrder;
-    })
+    .filter((quotation) =>
+      getTokens(source.tokens, quotation).some((token, index, tokens) => {
+        const next = tokens[index + 1];
+        if (next?.sentenceIndex !== token.sentenceIndex) return !successors.has(token.key);
+        return !successors.get(token.key)?.has(next.key);
+      }),
+    )
     .map((quotation) => quotation.text);
 }
 

@@ -11,10 +11,8 @@ const TOPICS = Object.entries(REASSURANCES).map(([topic, { claims, support }]) =
 /** The rewrite offers no comfort that the original does not: "there is no need to worry". */
 export function checkReassurance(original: AnalyzedText, rewrite: AnalyzedText): Finding[] {
   const invented = TOPICS.flatMap(({ claimIndex, supportIndex }) => {
-    const claims = findPhrases(rewrite.tokens, claimIndex);
-    return claims.length > 0 && findPhrases(original.tokens, supportIndex).length === 0
-      ? claims
-      : [];
+    const claims = findPhrases(rewrite, claimIndex);
+    return claims.length > 0 && findPhrases(original, supportIndex).length === 0 ? claims : [];
   });
   return toFindings(
     "added",

@@ -1,6 +1,6 @@
 import { getSourceText, type AnalyzedText } from "../analysis/analyzeText";
 import type { Name } from "../analysis/extractNames";
-import { isAttached, isCapitalized, type Token } from "../analysis/tokenize";
+import { isAttached, type Token } from "../analysis/tokenize";
 import { WEEKDAYS } from "../vocabulary/dates";
 import { DETERMINERS, IRREGULAR_FORMS, SYMMETRIC_VERBS } from "../vocabulary/grammar";
 import { toFindings, type Finding } from "./rule";
@@ -18,7 +18,7 @@ const PERFECT_AUXILIARY = /^ha(?:s|ve|d)$/;
 const MAX_MODIFIER_COUNT = 4;
 
 function isPastVerb(token: Token | undefined): token is Token {
-  if (!token?.isContentWord || isCapitalized(token) || SYMMETRIC_VERBS.has(token.key)) return false;
+  if (!token?.isContentWord || token.isCapitalized || SYMMETRIC_VERBS.has(token.key)) return false;
   return token.key.endsWith("ed") || IRREGULAR_FORMS.has(token.key);
 }
 
@@ -36,7 +36,7 @@ function readRoleBeforeVerb(text: AnalyzedText, name: Name): Role[] {
   const verb = PERFECT_AUXILIARY.test(next?.key ?? "") ? tokens[name.endIndex + 1] : next;
   if (!isAttached(next) || !isPastVerb(verb)) return [];
   const object = tokens[verb.index + 1];
-  const hasObject = isAttached(object) && (isCapitalized(object) || DETERMINERS.has(object.key));
+  const hasObject = isAttached(object) && (object.isCapitalized || DETERMINERS.has(object.key));
   return hasObject && !(object.key in WEEKDAYS) ? [createRole(text, name, verb, true)] : [];
 }
 
@@ -49,7 +49,7 @@ function readRoleAfterVerb(text: AnalyzedText, name: Name): Role[] {
     Math.max(0, name.startIndex - MAX_MODIFIER_COUNT),
     name.startIndex,
   );
-  const word = preceding.reverse().find((token) => !isCapitalized(token) && token.key !== "the");
+  const word = preceding.reverse().find((token) => !token.isCapitalized && token.key !== "the");
   if (!word || word.clauseIndex !== tokens[name.startIndex]?.clauseIndex) return [];
   const isAgent = word.key === "by";
   const verb = isAgent ? tokens[word.index - 1] : word;

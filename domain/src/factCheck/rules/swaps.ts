@@ -6,7 +6,6 @@ import {
 } from "../analysis/analyzeText";
 import { groupBy } from "../analysis/collections";
 import { describeQuantity } from "../analysis/describeQuantity";
-import { findOutcomes } from "../analysis/findOutcomes";
 import { isAttached, type TokenRange } from "../analysis/tokenize";
 import { COORDINATORS } from "../vocabulary/grammar";
 import { toFindings, type Finding } from "./rule";
@@ -22,9 +21,12 @@ const COUNT_CONTEXT_RADIUS = 4;
 
 function getValueMentions(text: AnalyzedText): Mention[] {
   // "Died" and "killed" are one feature, so a swap cannot hide behind a synonym.
-  const outcomes = new Map(findOutcomes(text).map((match) => [match.startIndex, match.label]));
+  const outcomes = new Map(text.outcomes.map((match) => [match.startIndex, match.label]));
   function getFeatures(range: TokenRange): string[] {
-    const neighbors = getNeighbors(text, range, COUNT_CONTEXT_RADIUS, "clauseIndex");
+    const clause = getNeighbors(text, range, COUNT_CONTEXT_RADIUS, "clauseIndex");
+    // A number between commas, as in "Swift, 29, said", belongs to the word before it.
+    const neighbors =
+      clause.length > 0 ? clause : text.tokens.slice(range.startIndex - 1, range.startIndex);
     const previousKey = text.tokens[range.startIndex - 1]?.key;
     return [
       ...getContentStems(neighbors.filter((token) => !outcomes.has(token.index))),
@@ -58,12 +60,11 @@ function getNameMentions(text: AnalyzedText, keysByWord: ReadonlyMap<string, str
     const neighbors = getNeighbors(text, name, 2, "clauseIndex");
     const before = neighbors.filter((token) => token.index < name.startIndex);
     const after = isAttached(next) ? neighbors.slice(before.length) : [];
-    const features = [
-      ...(previous?.isContentWord ? [`${previous.stem} _`] : []),
-      ...(next?.isContentWord && after.length > 0 ? [`_ ${next.stem}`] : []),
-      ...(before.length === 2 ? [`${before.map((token) => token.stem).join(" ")} _`] : []),
-      ...(after.length === 2 ? [`_ ${after.map((token) => token.stem).join(" ")}`] : []),
-    ];
+    const features: string[] = [];
+    if (previous?.isContentWord) features.push(`${previous.stem} _`);
+    if (next?.isContentWord && after.length > 0) features.push(`_ ${next.stem}`);
+    if (before.length === 2) features.push(`${before[0]?.stem} ${before[1]?.stem} _`);
+    if (after.length === 2) features.push(`_ ${after[0]?.stem} ${after[1]?.stem}`);
     const key = keysByWord.get(text.tokens[name.endIndex - 1]?.key ?? "");
     if (key === undefined) return [];
     return [{ key, text: getSourceText(text, name), features }];

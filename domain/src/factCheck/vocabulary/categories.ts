@@ -9,6 +9,7 @@ export const CATEGORIES = [
   `gun*, firearm*, rifle*, pistol* | knife, knives, blade* | bomb*, explosive* | missile*`,
   `earthquake*, quake* | flood* | wildfire*, fire, fires, blaze* | drought* | tornado* | hurricane*
     | landslide*, mudslide* | tsunami* | avalanche*`,
+  `explosion*, blast* | collapse* | crash*, collision* | leak*, spill* | shooting*`,
   `cancer*, tumour*, tumor* | diabetes | stroke | heart attack* | dementia | flu, influenza | measles
     | pneumonia | malaria | cholera | asthma`,
   `head, skull | neck* | chest | shoulder* | arm, arms | hand, hands, wrist* | leg*, thigh*
@@ -17,6 +18,9 @@ export const CATEGORIES = [
   // People
   `man*, male*, boy*, gentleman | woman*, female*, girl*`,
   `he, his, him, himself, mr | she, her, herself, mrs, ms`,
+  `human* | animal*, livestock, poultry, bird* | robot*`,
+  `driver*, motorist* | passenger* | pedestrian* | cyclist*`,
+  `conservative*, tory* | labour | liberal* | democrat* | republican* | socialist*`,
   `adult* | child*, kid*, baby*, infant*`,
   `mother*, mum*, mom* | father*, dad* | son, sons | daughter* | brother* | sister* | husband*
     | wife* | boyfriend* | girlfriend* | uncle* | aunt* | cousin* | nephew* | niece* | friend*

@@ -10,6 +10,11 @@ export const TITLES =
   capt, general, gen, maj, adm, rev, reverend, coach, spokesman, spokeswoman, spokesperson, deputy,
   leader, jr, sr, inc, co, corp, ltd, plc, llc`);
 
+/** Words that a longer name often loses: "the Labour Party" is also "Labour". */
+export const DESIGNATORS = parseSet(
+  `party, company, group, corporation, limited, holdings, fc, club`,
+);
+
 /** Capitalised by convention without naming anything. */
 export const CAPITALIZED_COMMON_WORDS = parseSet(`tv, ok, internet, web, government, police, number,
   id, god, q`);
@@ -53,7 +58,7 @@ export const PRONOUNCEABLE_ACRONYMS = parseSet(`us, nasa, nato, fifa, uefa, opec
 /** Irregular or abbreviated spellings of a word within a name. */
 export const NAME_VARIANTS = parseVariants(`saint st, mount mt, fort ft, centre center,
   north northern, south southern, east eastern, west western,
-  defence defense, organisation organization, labour labor, harbour harbor, department dept`);
+  democrat democratic, defence defense, organisation organization, labour labor, harbour harbor, department dept`);
 
 /** Places, each with its aliases and demonyms. These are names in any position. */
 export const PLACES = [
@@ -81,6 +86,16 @@ export const PLACES = [
     spain spanish spaniard*; sudan sudanese; sweden swedish swede*; antarctica antarctic; switzerland swiss; syria syrian*;
     taiwan taiwanese; thailand thai; turkey turkiye turkish; uganda ugandan*; ukraine ukrainian*;
     venezuela venezuelan*; vietnam vietnamese; wales welsh; yemen yemeni*; zimbabwe zimbabwean*;
+    albania albanian*; algeria algerian*; angola angolan*; armenia armenian*; azerbaijan azerbaijani*;
+    bahamas bahamian*; bahrain bahraini*; bolivia bolivian*; bosnia bosnian*; bulgaria bulgarian*;
+    cambodia cambodian*; cameroon cameroonian*; congo congolese; croatia croatian*; cyprus cypriot*;
+    czechia czech*; ecuador ecuadorian*; estonia estonian*; fiji fijian*; georgia georgian*;
+    guatemala guatemalan*; honduras honduran*; jamaica jamaican*; jordan jordanian*; kosovo kosovan*;
+    kazakhstan kazakh*; kuwait kuwaiti*; kyrgyzstan kyrgyz; latvia latvian*; liberia liberian*;
+    lithuania lithuanian*; mali malian*; malta maltese; moldova moldovan*; mongolia mongolian*;
+    nicaragua nicaraguan*; oman omani*; panama panamanian*; paraguay paraguayan*; rwanda rwandan*;
+    samoa samoan*; senegal senegalese; slovakia slovak*; slovenia slovenian*; tanzania tanzanian*;
+    tibet tibetan*; tunisia tunisian*; uruguay uruguayan*; uzbekistan uzbek*; zambia zambian*;
     london londoner*; paris parisian*; berlin; moscow; beijing; tokyo; delhi; sydney; kyiv kiev;
     rome; madrid; washington; chicago; california californian* calif; texas texan*; florida fla`
     .split(";")

@@ -2,10 +2,12 @@
 export const OPPOSITES = [
   `rise*, increase*, grow*, growth, gain*, climb*, jump*, surge*, soar*, spike*, rocket*,
     skyrocket*, raise*, boost*, hike*, lift*, expand*, expansion, broaden*, widen*, escalate*, up,
-    upward*, uptick, upturn, higher, high, highest, above, more, accelerate*, extend*, rally*
+    upward*, uptick, upturn, higher, high, highest, above, more, accelerate*, extend*, rally*,
+    heighten*, intensify*, spur*, stimulate*, add*, double*
     | fall*, decrease*, decline*, drop*, dip*, sink*, slide*, slip*, slump*, plunge*, plummet*,
     tumble*, crash*, shrink*, cut*, slash*, reduce*, reduction*, lower*, narrow*, down, downward*,
-    downturn, low, lowest, below, less, fewer, slow*, dwindle*, diminish*, contraction, ease*
+    downturn, low, lowest, below, less, fewer, slow*, dwindle*, diminish*, contraction, ease*,
+    lessen*, curb*, dampen*, hinder*, hamper*, restrict*, halve*
     | unchanged, flat, stagnant, stagnate*`,
   `improve*, improvement*, better, best, recover*, strengthen*, strong, stronger, strongest,
     positive, good, well, favourable, favorable, outperform*, thrive*
@@ -20,12 +22,15 @@ export const OPPOSITES = [
     | end*, finish*, close*, shut*, stop*, halt*, cancel*, suspend*, abandon* | middle, midpoint, mid`,
   `postpone*, delay*, push* back | bring* forward, move* up`,
   `approve*, approval, accept*, agree*, support*, backed, backs, endorse*, allow*, permit*, enable*,
-    grant*, uphold*, pass*, sign*, praise*, welcome*, in favour, in favor, legalise*, legalize*
+    grant*, uphold*, pass*, sign*, praise*, hail*, applaud*, welcome*, in favour, in favor, legalise*, legalize*
     | reject*, refuse*, decline*, disagree*, turn* down, oppose*, opposition, block*, ban*, prevent*,
     prohibit*, forbid*, deny*, veto*, overturn*, condemn*, criticise*, criticize*, slam*, blast*,
     dismiss*`,
   `admit*, confirm*, confess*, acknowledge*, concede* | deny*, dispute*`,
-  `arrest*, detain*, jail*, capture*, catch* | release*, free*, escape*`,
+  `arrest*, detain*, jail*, capture*, catch* | release*, free*, escape* | questioned, interviewed`,
+  `suggest*, hint*, suspect*, believe*, claim*, allege* | prove*, proven, confirm*`,
+  `cancel*, cancellation* | delay*, postpone*`,
+  `accuse*, suspect*, charged, questioned | convict*, guilty`,
   `guilty, convict* | innocent, acquit*, cleared`,
   `buy*, purchase*, acquire* | sell*`,
   `import* | export*`,
@@ -35,7 +40,7 @@ export const OPPOSITES = [
   `help*, aid*, benefit* | harm*, hurt*, hinder*`,
   `encourage*, urge* | discourage*`,
   `remember*, recall* | forget*, forgot, forgotten`,
-  `reveal*, disclose*, publish* | hide*, conceal*, withhold*, withheld`,
+  `reveal*, unveil*, announce*, disclose*, publish* | hide*, conceal*, withhold*, withheld`,
   `find*, discover* | lose*`,
   `love*, enjoy* | hate*, dislike*`,
   `marry*, wed | divorce*`,
@@ -44,7 +49,7 @@ export const OPPOSITES = [
   `build*, create*, repair*, restore* | destroy*, demolish*, damage*`,
   `tighten*, stricter, tougher | loosen*, relax*, looser`,
   `voluntary, voluntarily, optional | mandatory, compulsory, obligatory`,
-  `legal, legally, lawful | illegal, illegally, unlawful`,
+  `legal, legally, lawful, legalise*, legalize* | illegal, illegally, unlawful`,
   `safe, safely | unsafe, dangerous`,
   `true, real, genuine, correct | false, fake, wrong`,
   `likely, expected | unlikely, unexpected`,
@@ -70,7 +75,16 @@ export const OPPOSITES = [
   `new, newer, young, younger, youngest | old, older, oldest, elderly`,
   `former, ex | current, incumbent`,
   `distant, far, remote | nearby, near`,
-  `domestic | foreign, overseas, abroad`,
+  `bright, glowing | dark, dim`,
+  `direct, directly | indirect, indirectly`,
+  `full, complete, completely, fully | partial, partially, partly`,
+  `alive, living | dead`,
+  `ally*, friend*, partner* | enemy*, rival*, opponent*`,
+  `professional | amateur`,
+  `natural | artificial, synthetic`,
+  `same, similar | different`,
+  `past | future, upcoming`,
+  `domestic, homegrown | foreign, overseas, abroad`,
   `urban | rural`,
   `temporary, temporarily | permanent, permanently`,
   `public, publicly | private, privately`,

@@ -21,6 +21,12 @@ export const OUTCOMES: Record<string, OutcomeVocabulary> = {
     possible: `hurt*, harm*, wound, casualty*, hospital*, hospitalised, hospitalized, treated,
       unhurt, unharmed, uninjured, burns, bruise*, fracture*, broken, sidelined, mauled, stabbed`,
   },
+  disappearance: {
+    definite: `are missing, still missing, remain* missing, others missing, people missing,
+      go* missing, reported missing, unaccounted for`,
+    possible: `missing, disappear*, disappearance*, vanish*, lost, search*, be found, been found,
+      located, whereabouts`,
+  },
   arrest: {
     definite: `arrest*, detain*, in custody, into custody, apprehend*`,
     possible: `hold*, catch*, capture*, custody, detention, detainee*, nab*, bust*, seize*, nicked,

@@ -35,13 +35,12 @@ export const ALLEGATION: QualifierVocabulary = {
 
 export const UNCERTAINTY: QualifierVocabulary = {
   markers: `may, might, could, possibly, probably, likely, perhaps, potentially, apparently,
-    arguably, seemingly, appear* to, seem* to, expected to, believed to, thought to, feared,
-    hinted`,
+    arguably, presumably, seemingly, appear* to, seem* to, expected to, believed to, thought to, feared, hinted, is considering, are considering`,
   equivalents: `can, would, should, maybe, possible, possibility, potential, probable, likelihood,
     unlikely, apparent, appear*, seem*, look*, expect*, expectation*, anticipate*, predict*,
     project*, forecast*, foresee*, estimate*, believe*, think*, fear*, worry*, concern*, suggest*,
     hint*, imply*, indicate*, signal*, risk*, chance*, threaten*, set to, due, poised, on track,
-    on course, plan*, aim*, hope*, able, allow*, if, whether, suspect*, said to, reportedly`,
+    on course, plan*, consider*, weigh*, mull*, explore*, think* about, look* at, is to, are to, slated, scheduled, aim*, hope*, able, allow*, if, whether, suspect*, said to, reportedly`,
   idioms: `could not, could hardly, could barely, could see, could hear, could be seen, could be heard, could only, you may,
     you might, you could, may as well, might as well`,
 };

@@ -1,19 +1,23 @@
-/** Comforting claims by topic. A rewrite may use a topic only when the original does. */
+/**
+ * Comforting claims by topic. A rewrite may make one only when the original has a claim or a
+ * `support` phrase of that topic. "Panic" and "danger" are no support: they say the opposite.
+ */
 export const REASSURANCES: Record<string, { claims: string; support: string }> = {
   noConcern: {
     claims: `no need to, no need for, no cause for, no reason to, no reason for, nothing to worry,
       nothing to fear, nothing to be, not worry, not to worry, not panic, not be alarmed,
       rest assured, rest easy, take comfort, take heart, breathe easy, breathe easier, reassuring,
       reassuringly, comforting, peace of mind`,
-    support: `worry*, panic*, alarm*, assure*, reassure*, no need, not need, not have to, calm,
-      unnecessary, no reason, no cause, comfort*`,
+    support: `assure*, reassure*, no need, not need, not have to, not be worried, not concerned,
+      not be concerned, no concern, calm, unnecessary, no reason, no cause, comfort*`,
   },
   safety: {
     claims: `is safe, are safe, was safe, were safe, be safe, now safe, all safe, perfectly safe,
       completely safe, remain* safe, safe and, out of danger, no danger, no risk, no threat,
       no lasting, unharmed, unhurt, harmless, no one was hurt, nobody was hurt`,
-    support: `safe, safely, safety, safer, danger*, risk*, threat*, harm*, hurt, injure*, injury*,
-      unscathed, uninjured, rescue*, casualty*, lasting, secure`,
+    support: `safe, safely, to safety, unscathed, uninjured, rescued, escaped, no injuries,
+      no casualties, no one, nobody, not hurt, not injured, not harm*, no harm, without injury,
+      not dangerous, not in danger, not at risk, not pose, not a threat, non toxic`,
   },
   goodHands: {
     claims: `good hands, safe hands, capable hands, best possible care, best of care`,
@@ -29,15 +33,16 @@ export const REASSURANCES: Record<string, { claims: string; support: string }> =
     claims: `under control, well in hand, help is on,
       well cared for, well looked after, well prepared, being looked after, being cared for,
       everything possible, everything they can, all they can`,
-    support: `control*, contain*, care*, prepare*, help*, everything, treat*`,
+    support: `in control, controlled, contained, care* for, look* after, prepared, everything,
+      on the way, on its way`,
   },
   goodOutcome: {
     claims: `worst is over,
       worst has passed, worst is behind, back to normal, return* to normal, be fine, be okay, be ok,
       be all right, be alright, all is well, all will be well, turn* out well, work* out fine,
-      will get better, things will, will pass, shall pass, within reach,
+      will get better, sure to get, bound to get, sure to improve, bound to improve, things will, will pass, shall pass, within reach,
       blow* over`,
-    support: `recover*, recovery, normal, normality, worst, fine, okay, ok, resume*`,
+    support: `recover*, normal, normality, fine, okay, ok, resume*, past the worst, improve*`,
   },
   hope: {
     claims: `there is hope, reason* for hope, reason* to hope, reason* to be hopeful, hopefully,

@@ -1,8 +1,8 @@
 import { DETERMINERS } from "../vocabulary/grammar";
 import { FIGURATIVE_VICTIMS, OUTCOMES, OUTCOME_IDIOMS } from "../vocabulary/outcomes";
-import type { AnalyzedText } from "./analyzeText";
+import type { Name } from "./extractNames";
 import { findPhrases, indexPhrases, type PhraseMatch } from "./phrases";
-import { isAttached, type Token } from "./tokenize";
+import { isAttached, type TokenizedText, type Token } from "./tokenize";
 
 const DEFINITE_INDEX = indexPhrases([
   ["idiom", OUTCOME_IDIOMS],
@@ -33,9 +33,13 @@ function isFigurative(tokens: readonly Token[], index: number): boolean {
 }
 
 /** Finds the definite statements of an outcome, labelled with their key in `OUTCOMES`. */
-export function findOutcomes({ tokens, names }: AnalyzedText): PhraseMatch<string>[] {
+export function extractOutcomes(
+  text: TokenizedText,
+  names: readonly Name[],
+): PhraseMatch<string>[] {
+  const { tokens } = text;
   const nameIndexes = new Set(names.flatMap(({ words }) => words.map((word) => word.index)));
-  return findPhrases(tokens, DEFINITE_INDEX).filter(
+  return findPhrases(text, DEFINITE_INDEX).filter(
     ({ label, startIndex }) =>
       label !== "idiom" && !nameIndexes.has(startIndex) && !isFigurative(tokens, startIndex),
   );

@@ -1,0 +1,49 @@
+import { describe, expect, it } from "vitest";
+import { extractFacts } from "../checkFacts";
+
+const STORY = `A monster storm slammed into Port Ellis on Sunday night, plunging 4,200 homes into \
+darkness. Winds hit 78 mph. Two people were injured.
+
+“We know where the damage is,” said Mara Okafor. Okafor expects repairs in Port Ellis by Thursday.`;
+
+describe("extractFacts", () => {
+  it("lists the distinct facts of a story in reading order", () => {
+    expect(extractFacts(STORY)).toEqual([
+      { kind: "name", text: "Port Ellis" },
+      { kind: "date", text: "Sunday" },
+      { kind: "number", text: "4,200 homes" },
+      { kind: "number", text: "78 mph" },
+      { kind: "number", text: "Two people" },
+      { kind: "quote", text: "We know where the damage is" },
+      { kind: "name", text: "Mara Okafor" },
+      { kind: "date", text: "Thursday" },
+    ]);
+  });
+
+  it.each([
+    ["It killed at least 40 people.", "number", "at least 40 people"],
+    ["They sent 12 fire engines.", "number", "12 fire engines"],
+    ["It costs $9.99 a month.", "number", "$9.99 a month"],
+    ["They won 4-1.", "number", "4-1"],
+    ["A 28-year-old spoke.", "number", "28-year-old"],
+    ["It opened on Nov. 15, 2019.", "date", "Nov. 15, 2019"],
+    ["It opened on 15 November.", "date", "15 November"],
+    ["On May 5 workers met.", "date", "May 5"],
+    ["It began at 10:39 a.m. there.", "date", "10:39 a.m."],
+    ["It was the Bank of England.", "name", "Bank of England"],
+    ["It was a Boeing 737.", "name", "Boeing 737"],
+    ["It was COVID-19.", "name", "COVID-19"],
+    ["They met Theresa May.", "name", "Theresa May"],
+    ["In Austria an Austrian spoke.", "name", "Austria"],
+    ['He said "Spain has 3 days".', "quote", "Spain has 3 days"],
+  ])("reads %j as one %s, %j", (source, kind, text) => {
+    expect(extractFacts(source)).toEqual([{ kind, text }]);
+  });
+
+  it.each(["", "Shocking Report Reveals Hospital Chaos", "Panic spread. It was CHAOS!"])(
+    "finds no fact in %j",
+    (source) => {
+      expect(extractFacts(source)).toEqual([]);
+    },
+  );
+});

@@ -1,0 +1,30 @@
+import { describe, expect, it } from "vitest";
+import { checkFacts } from "../checkFacts";
+
+describe("the negation rule", () => {
+  it.each([
+    [
+      "The mayor didn't answer the letter.",
+      "The mayor answered the letter.",
+      "missing",
+      "didn't answer",
+    ],
+    ["The water is safe to drink.", "The water is not safe to drink.", "added", "not safe"],
+    ["They found no evidence of fraud.", "They found evidence of fraud.", "missing", "no evidence"],
+  ])("rejects %j rewritten as %j", (original, rewrite, change, text) => {
+    expect(checkFacts(original, rewrite).violations).toContainEqual({
+      rule: "negation",
+      change,
+      text,
+    });
+  });
+
+  it.each([
+    ["The mayor failed to answer the letter.", "The mayor did not answer the letter."],
+    ["No injuries were reported.", "Injuries were not reported."],
+    ["It is not only cheap but fast.", "It is cheap and fast."],
+    ["They have no power at home.", "They are without power at home."],
+  ])("accepts %j rewritten as %j", (original, rewrite) => {
+    expect(checkFacts(original, rewrite).violations).toEqual([]);
+  });
+});
