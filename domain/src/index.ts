@@ -17,3 +17,6 @@ export * from "./sections";
 export * from "./text";
 export * from "./sentences";
 export * from "./settings";
+export * from "./feed/mutedWords";
+export * from "./feed/rankStories";
+export * from "./feed/storyOrder";
