@@ -20,3 +20,5 @@ export * from "./settings";
 export * from "./feed/mutedWords";
 export * from "./feed/rankStories";
 export * from "./feed/storyOrder";
+export * from "./rewrite/checkRewrite";
+export * from "./rewrite/describeRewrite";

@@ -1,0 +1,96 @@
+import {
+  isMoodRecent,
+  isRewriteOf,
+  listChanges,
+  type Article,
+  type CheckedRewrite,
+  type MoodPreset,
+} from "@softspoken/domain";
+import { useMemo } from "react";
+import { useStore } from "zustand";
+import { useIsOnline, useSession } from "../../session/SessionContext";
+import { useActiveMood } from "../history/useActiveMood";
+import { getRewriteSource, type RewriteFailure } from "./fetchRewrite";
+import { getRewriteId, isAttemptFor, type RewriteAttempt } from "./rewriteStore";
+
+export interface RewriteMood {
+  name: string;
+  preset: MoodPreset | null;
+}
+
+/** What a card or the Article screen shows. "failed" shows the original with an explanation. */
+export type StoryVersion =
+  | { status: "original" | "generating" }
+  | { status: "failed"; failure: RewriteFailure }
+  | { status: "rewritten" | "unchanged"; rewrite: CheckedRewrite; mood: RewriteMood };
+
+export interface StoryVersionState {
+  version: StoryVersion;
+  mood: RewriteMood | null;
+  /** The reader's choice for this article; without one, whether the mood is under 6 hours old. */
+  prefersRewritten: boolean;
+  isRewrittenSelected: boolean;
+  /** Why the rewritten version cannot be selected; null when it can. */
+  disabledReason: string | null;
+}
+
+const OFFLINE_REASON = "Adjusting the tone needs a connection.";
+
+/** Returns the stored rewrite of the article's current text for the active mood. */
+export function useStoredRewrite(article: Article): CheckedRewrite | null {
+  const mood = useActiveMood();
+  const rewrite = useStore(
+    useSession().rewrites,
+    (state) => mood && state.rewrites[getRewriteId(article.id, mood.name)],
+  );
+  return useMemo(
+    () => (rewrite && isRewriteOf(rewrite, getRewriteSource(article)) ? rewrite : null),
+    [rewrite, article],
+  );
+}
+
+function useAttempt(article: Article): RewriteAttempt | null {
+  const mood = useActiveMood();
+  const attempt = useStore(
+    useSession().rewrites,
+    (state) => mood && state.attempts[getRewriteId(article.id, mood.name)],
+  );
+  return attempt && isAttemptFor(attempt, getRewriteSource(article)) ? attempt : null;
+}
+
+function resolveVersion(
+  mood: RewriteMood,
+  rewrite: CheckedRewrite | null,
+  attempt: RewriteAttempt | null,
+): StoryVersion {
+  if (rewrite) {
+    return { status: listChanges(rewrite).length > 0 ? "rewritten" : "unchanged", rewrite, mood };
+  }
+  if (attempt === null) return { status: "original" };
+  return attempt.failure
+    ? { status: "failed", failure: attempt.failure }
+    : { status: "generating" };
+}
+
+/** Reads the state of one story under the active mood, whose age is taken at `now`. Starts nothing. */
+export function useStoryVersion(article: Article, now = new Date()): StoryVersionState {
+  const mood = useActiveMood();
+  const rewrite = useStoredRewrite(article);
+  const attempt = useAttempt(article);
+  const isOnline = useIsOnline();
+  const preference = useStore(useSession().rewrites, (state) => state.cardPreferences[article.id]);
+
+  const prefersRewritten = mood !== null && (preference ?? isMoodRecent(mood.createdAt, now));
+  const version: StoryVersion = prefersRewritten
+    ? resolveVersion(mood, rewrite, attempt)
+    : { status: "original" };
+  const isRewrittenSelected = version.status !== "original" && version.status !== "failed";
+  const isSelectable = isOnline || rewrite !== null || isRewrittenSelected;
+  return {
+    version,
+    mood,
+    prefersRewritten,
+    isRewrittenSelected,
+    disabledReason: isSelectable ? null : OFFLINE_REASON,
+  };
+}
