@@ -7,10 +7,15 @@ import {
 } from "@softspoken/domain";
 import { router } from "expo-router";
 import { useCallback } from "react";
+import { z } from "zod";
 import { useStore } from "zustand";
 import { useSession } from "../../session/SessionContext";
 
-export type PaywallReason = QuotaKind | "narrator" | "settings";
+/** A deep link may carry any value, so an unknown one gets the general wording. */
+export const paywallReasonSchema = z
+  .enum(["rewrite", "narration", "narrator", "settings"])
+  .catch("settings");
+export type PaywallReason = z.infer<typeof paywallReasonSchema>;
 
 export function useTier(): Tier {
   return useStore(useSession().entitlement, ({ current }) =>
@@ -34,4 +39,10 @@ export function useOpenPaywall(): (reason: PaywallReason, interruptedAction?: ()
     },
     [entitlement],
   );
+}
+
+/** Returns when the current premium period ends, or null on a plan without an end. */
+export function usePremiumExpiry(): string | null {
+  const expiresAt = useStore(useSession().entitlement, ({ current }) => current?.expiresAt ?? null);
+  return useTier() === "premium" ? expiresAt : null;
 }
