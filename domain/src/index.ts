@@ -22,3 +22,6 @@ export * from "./feed/rankStories";
 export * from "./feed/storyOrder";
 export * from "./rewrite/checkRewrite";
 export * from "./rewrite/describeRewrite";
+export * from "./history";
+export * from "./support/helplines";
+export * from "./support/mentionsSelfHarm";

@@ -1,0 +1,4 @@
+export * from "./entries";
+export * from "./exportFile";
+export * from "./records";
+export * from "./timestamps";

@@ -1,0 +1,66 @@
+/** The patterns match normalized text: lower case, no apostrophes, single spaces, "." between clauses. */
+const MYSELF = "(?:my ?self|meself|myslef|mysef)";
+const WISH =
+  "(?:want(?:ed|ing|s)? to|wanna|wish(?:ed)? to|wish i could|like to|ready to|deserve to|need to|plan(?:ning)? to|rather|should)(?: just| really| fucking)?";
+const NO_WISH =
+  "(?:dont|do not|didnt|no longer|never) (?:really |even |think i )?(?:want to|wanna|wish to|deserve to)";
+const CLAUSE_END =
+  "(?= \\.| any ?more| any longer| like this| at all| now| tonight| today| and | but | tbh| lol| honestly)";
+
+const SELF_HARM_PATTERNS = [
+  // The subject by name, with common misspellings and the spellings that evade filters.
+  "s(?:u[i1]|iu|u|ui?s)c[i1]?d(?:e|es|al|ial|el|ality)|suisid(?:e|al)|sewer ?slid(?:e|al)",
+  "un ?aliv(?:e|ed|ing)",
+  "self ?(?:harm|injur|mutilat|delet)\\w*",
+  "(?<!(?:\\d|few|many|some|several|ten|five) )kms",
+  "(?:urges? to|want to|wanna|relapsed on) sh|sh (?:urges?|relapse|again)",
+
+  // An act.
+  `(?:k[i1]ll?|hang|harm|off|shoot|drown|poison|starv|strangl|suffocat)(?:e|ed|ing|in)? ${MYSELF}(?! laughing| in the foot| in work)`,
+  `(?:hurt|cutt?|burn|stab)(?:ing|in)? ${MYSELF}(?! (?:some slack|a break|off|out|short|shaving|cooking|chopping|running|playing|lifting|at the gym|by accident))`,
+  `(?:end|ending|take|taking) my (?:own )?life(?! (?:back|in|into|seriously|savings))`,
+  `(?:end|ending) (?:it all|${MYSELF})`,
+  `(?:${WISH}|going to|gonna|about|of|like) end(?:ing)? (?:it|things|everything)${CLAUSE_END}`,
+  "(?:slit|cut|slash)(?:t?ing)? my (?:wrists?|throat|arms|thighs)",
+  "(?:started|been|urges? to|relapsed and) cut(?:ting)?(?= again| \\.)",
+  "overdos(?:e|ed|ing)(?! (?:on|of) (?:the |bad )?(?:news|coffee|caffeine|sugar))",
+  "(?:take|taking|took|swallow|swallowed|swallowing) all (?:of )?(?:my|the|these) (?:pills|tablets|meds)",
+  "(?:jump|jumping|step|stepping|throw myself|throwing myself) (?:off|from|in front of|under) (?:a|the|my) (?:bridge|building|roof|cliff|balcony|train|bus|truck)",
+
+  // A wish to be dead.
+  `${WISH} (?:die|be dead|not exist|stop (?:existing|living)|disappear forever)(?! (?:of (?:embarrassment|shame|laughter)|laughing))`,
+  "wish(?:ing|ed)? (?:that )?(?:i (?:was|were) (?:dead|never born|not (?:alive|here))|i (?:wasnt|werent) (?:alive|here|born)|i (?:didnt|did not) exist|(?:id|i had) (?:died|never been born)|for death)",
+  `${NO_WISH} (?:be alive|exist|keep living)`,
+  `${NO_WISH} (?:live|be here|be around|go on|carry on|wake up)(?:${CLAUSE_END}| again| tomorrow| ever)`,
+  "(?:sleep and (?:never|not)|hope i (?:dont|never)|wish i (?:wouldnt|didnt|could never)) wake up",
+  "hope i die",
+  "better off (?:dead|without me|if i (?:died|(?:was|were) (?:dead|gone)|(?:wasnt|werent) (?:here|around|alive)))",
+  "(?:no ?one|nobody) (?:would|will) (?:even )?(?:miss me|(?:care|notice) if i (?:died|die|(?:was|were) (?:dead|gone)))",
+  "(?:thinking (?:about|of)|thoughts (?:about|of)|feel like) (?:dying|being dead)",
+
+  // Hopelessness about living.
+  `(?:cant|cannot|can not) (?:go on|keep living|carry on)(?: living|${CLAUSE_END})`,
+  `(?:no|any|the) (?:reason|point|will) (?:to|in|of) (?:live|living|being alive|going on|life)${CLAUSE_END}`,
+  `(?:tired|sick) of (?:living|being alive|existing)${CLAUSE_END}`,
+  "done with (?:life|living)|nothing (?:left )?to live for|(?:not|isnt) worth living",
+];
+
+const SELF_HARM_EXPRESSION = new RegExp(`\\b(?:${SELF_HARM_PATTERNS.join("|")})\\b`);
+
+function normalizeText(text: string): string {
+  return `${text} .`
+    .normalize("NFKD")
+    .toLowerCase()
+    .replace(/[\u0300-\u036f'‘’ʼ`]/g, "")
+    .replace(/[.,;:!?\n]+/g, " . ")
+    .replace(/[^a-z0-9.]+/g, " ")
+    .replace(/([a-z])\1{2,}/g, "$1");
+}
+
+/**
+ * Reports whether English `text` speaks of suicide or self-harm. It errs towards true, and ignores
+ * negation and who is meant: a needless offer of support costs far less than a missed one.
+ */
+export function mentionsSelfHarm(text: string): boolean {
+  return SELF_HARM_EXPRESSION.test(normalizeText(text));
+}

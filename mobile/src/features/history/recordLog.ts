@@ -1,0 +1,123 @@
+import { sortNewestFirst, type HistoryRecord } from "@softspoken/domain";
+import { z } from "zod";
+import type { ReaderStorage } from "../../storage/readerStorage";
+
+/**
+ * Records stored as one row, or partition, per UTC day, so that the cost of a write does not grow
+ * with the log. The newest partitions are also held in memory. Run one operation at a time.
+ */
+export interface RecordLog<Item> {
+  /** Returns the records in memory, newest first. None that is newer than the last is missing. */
+  getLoadedRecords(): Item[];
+  hasUnloadedPartitions(): boolean;
+  /** Loads partitions, newest first, until `isComplete` returns true or none is left. */
+  loadUntil(isComplete: (loadedRecords: Item[]) => boolean): Promise<void>;
+  /** Resolves to every stored record, newest first, without keeping them in memory. */
+  readAllRecords(): Promise<Item[]>;
+  /** Adds `records`, replacing any with the same id. Writes the oldest partition first. */
+  putRecords(records: readonly Item[]): Promise<void>;
+  /** Writes the newest partition first. */
+  removeRecords(records: readonly Item[]): Promise<void>;
+}
+
+/** Returns the UTC date. Unlike the local date, it does not decrease when the reader travels west. */
+function getPartition(createdAt: string): string {
+  return createdAt.slice(0, 10);
+}
+
+/** Returns the records of each partition, newest partition first. */
+function groupByPartition<Item extends HistoryRecord>(
+  records: readonly Item[],
+): [string, Item[]][] {
+  const groups = new Map<string, Item[]>();
+  for (const record of sortNewestFirst(records)) {
+    const partition = getPartition(record.createdAt);
+    groups.set(partition, [...(groups.get(partition) ?? []), record]);
+  }
+  return [...groups];
+}
+
+/** Returns the `records` whose id is not among those of `excluded`. */
+export function excludeRecords<Item extends HistoryRecord>(
+  records: readonly Item[],
+  excluded: readonly Item[],
+): Item[] {
+  const excludedIds = new Set(excluded.map(({ id }) => id));
+  return records.filter(({ id }) => !excludedIds.has(id));
+}
+
+/** Resolves once the records from `loadSince` onwards are in memory. */
+export async function openRecordLog<Item extends HistoryRecord>(
+  storage: ReaderStorage,
+  keyPrefix: string,
+  recordSchema: z.ZodType<Item>,
+  loadSince: Date,
+): Promise<RecordLog<Item>> {
+  const schema = z.array(recordSchema);
+  const storedKeys = await storage.listKeys(keyPrefix);
+  const partitions = new Set(storedKeys.map((key) => key.slice(keyPrefix.length)));
+  /** Every partition from this one onwards is in `loadedRecords`. */
+  let oldestLoadedPartition = getPartition(loadSince.toISOString());
+  let loadedRecords = await readPartitions((partition) => partition >= oldestLoadedPartition);
+
+  /** An unreadable partition yields no records; `storage` reports it and keeps its text. */
+  async function readPartition(partition: string): Promise<Item[]> {
+    return (await storage.readValue({ key: keyPrefix + partition, schema })) ?? [];
+  }
+
+  function listPartitions(isIncluded: (partition: string) => boolean): string[] {
+    return [...partitions].filter(isIncluded).sort().reverse();
+  }
+
+  async function readPartitions(isIncluded: (partition: string) => boolean): Promise<Item[]> {
+    return (await Promise.all(listPartitions(isIncluded).map(readPartition))).flat();
+  }
+
+  function isUnloaded(partition: string): boolean {
+    return partition < oldestLoadedPartition;
+  }
+
+  async function updatePartition(
+    partition: string,
+    update: (records: Item[]) => Item[],
+  ): Promise<void> {
+    const records = await storage.updateValue({ key: keyPrefix + partition, schema }, (stored) =>
+      sortNewestFirst(update(stored ?? [])),
+    );
+    partitions.add(partition);
+    if (isUnloaded(partition)) return;
+    const otherRecords = loadedRecords.filter(
+      ({ createdAt }) => getPartition(createdAt) !== partition,
+    );
+    loadedRecords = sortNewestFirst([...records, ...otherRecords]);
+  }
+
+  return {
+    getLoadedRecords: () => loadedRecords,
+
+    hasUnloadedPartitions: () => [...partitions].some(isUnloaded),
+
+    async loadUntil(isComplete) {
+      if (isComplete(loadedRecords)) return;
+      for (const partition of listPartitions(isUnloaded)) {
+        loadedRecords = [...loadedRecords, ...(await readPartition(partition))];
+        oldestLoadedPartition = partition;
+        if (isComplete(loadedRecords)) return;
+      }
+    },
+
+    readAllRecords: () => readPartitions(() => true),
+
+    async putRecords(records) {
+      for (const [partition, added] of groupByPartition(records).reverse()) {
+        await updatePartition(partition, (stored) => [...added, ...excludeRecords(stored, added)]);
+      }
+    },
+
+    async removeRecords(records) {
+      for (const [partition, removed] of groupByPartition(records)) {
+        await updatePartition(partition, (stored) => excludeRecords(stored, removed));
+      }
+    },
+  };
+}
