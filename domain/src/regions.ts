@@ -1,5 +1,5 @@
 import { z } from "zod";
-import regionData from "./regions.json";
+import regionData from "./regions.json" with { type: "json" };
 
 export interface Region {
   code: string;
