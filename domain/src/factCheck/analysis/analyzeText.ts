@@ -82,7 +82,3 @@ export function getNeighbors(
   }
   return neighbors;
 }
-
-export function getContentStems(tokens: readonly Token[]): string[] {
-  return tokens.filter((token) => token.isContentWord).map((token) => token.stem);
-}

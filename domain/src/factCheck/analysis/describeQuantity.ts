@@ -43,7 +43,8 @@ export function getQuantityPhrase({ tokens }: AnalyzedText, quantity: Quantity):
   } else if (isWholeWord && quantity.unit === undefined && !isYear(quantity, tokens)) {
     endIndex += countNounWords(tokens, endIndex);
   }
-  if (tokens[startIndex - 1]?.key === "aged") startIndex--;
+  if (/^(?:aged|half)$/.test(tokens[startIndex - 1]?.key ?? "") && isAttached(tokens[startIndex]))
+    startIndex--;
   const { bound } = quantity;
   if (!bound || bound.isAmbiguous) return { startIndex, endIndex };
   return {

@@ -102,8 +102,8 @@ function findCertainWords(
 }
 
 /** Whether `token` continues the name that ends with the token before it. */
-function continuesName(token: Token | undefined): token is Token {
-  return isAttached(token) || token?.gap === " & ";
+function continuesName(token: Token | undefined): boolean {
+  return token?.gap === " & " || isAttached(token);
 }
 
 /**

@@ -92,7 +92,8 @@ function readRatePeriod(tokens: readonly Token[], index: number): string | undef
 function isOptionalNumber({ form, value }: ParsedNumber, nextKey: string): boolean {
   if (form === "ordinal") return value <= 2 && !RANKED_NOUNS.has(nextKey);
   if (form === "cardinal") return value <= 1 && !COUNTED_WORDS.has(nextKey);
-  return form === "implied";
+  const isHalfOf = value === 0.5 && nextKey === "of";
+  return form === "implied" && !isHalfOf;
 }
 
 function getKey({ value, literal }: ParsedNumber, scale: number): string {

@@ -1,5 +1,5 @@
 import type { QualifierVocabulary } from "../vocabulary/qualifiers";
-import { getContentStems, getNeighbors, getSourceText, type AnalyzedText } from "./analyzeText";
+import { getNeighbors, getSourceText, type AnalyzedText } from "./analyzeText";
 import { findPhrases, indexPhrases, type PhraseIndex, type PhraseMatch } from "./phrases";
 import { isAttached, type Token } from "./tokenize";
 
@@ -46,7 +46,9 @@ export function findQualifiers(text: AnalyzedText, index: PhraseIndex<Role>): Qu
 
 function getContext(text: AnalyzedText, { index }: Token): string[] {
   const range = { startIndex: index, endIndex: index + 1 };
-  return getContentStems(getNeighbors(text, range, CONTEXT_RADIUS, "sentenceIndex"));
+  return getNeighbors(text, range, CONTEXT_RADIUS, "sentenceIndex")
+    .filter((token) => token.isContentWord)
+    .map((token) => token.stem);
 }
 
 /** Returns the first content word that a marker applies to: "answer" in "did not answer". */
@@ -66,7 +68,8 @@ function findCounterparts(source: AnalyzedText, head: Token, target: AnalyzedTex
   const scores = candidates.map(
     (token) => getContext(target, token).filter((stem) => context.has(stem)).length,
   );
-  const bestScore = Math.max(MIN_SHARED_WORD_COUNT, ...scores);
+  // A statement as short as "He has not resigned" has no context to share.
+  const bestScore = Math.max(Math.min(MIN_SHARED_WORD_COUNT, context.size), ...scores);
   return candidates.filter((_, index) => scores[index] === bestScore);
 }
 

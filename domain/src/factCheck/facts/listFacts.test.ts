@@ -25,6 +25,7 @@ describe("extractFacts", () => {
     ["They sent 12 fire engines.", "number", "12 fire engines"],
     ["It costs $9.99 a month.", "number", "$9.99 a month"],
     ["They won 4-1.", "number", "4-1"],
+    ["Half a million people came.", "number", "Half a million people"],
     ["A 28-year-old spoke.", "number", "28-year-old"],
     ["It opened on Nov. 15, 2019.", "date", "Nov. 15, 2019"],
     ["It opened on 15 November.", "date", "15 November"],
@@ -40,10 +41,12 @@ describe("extractFacts", () => {
     expect(extractFacts(source)).toEqual([{ kind, text }]);
   });
 
-  it.each(["", "Shocking Report Reveals Hospital Chaos", "Panic spread. It was CHAOS!"])(
-    "finds no fact in %j",
-    (source) => {
-      expect(extractFacts(source)).toEqual([]);
-    },
-  );
+  it.each([
+    "",
+    "Shocking Report Reveals Hospital Chaos",
+    "Panic spread. It was CHAOS!",
+    "See https://news.example/aB3cD9.",
+  ])("finds no fact in %j", (source) => {
+    expect(extractFacts(source)).toEqual([]);
+  });
 });

@@ -37,9 +37,19 @@ function findQuantityFacts(text: AnalyzedText): LocatedFact[] {
     );
 }
 
-/** Leaves out each fact that earlier ones cover, such as a name within a quotation. */
+function findUrlTokens(tokens: readonly Token[]): Set<Token> {
+  const urlTokens = new Set<Token>();
+  let isInUrl = false;
+  for (const token of tokens) {
+    isInUrl = token.gap === "://" || (isInUrl && !/\s/.test(token.gap));
+    if (isInUrl) urlTokens.add(token);
+  }
+  return urlTokens;
+}
+
+/** Leaves out each fact within a URL or an earlier fact, such as a name within a quotation. */
 function excludeCovered({ tokens }: AnalyzedText, facts: readonly LocatedFact[]): LocatedFact[] {
-  const coveredTokens = new Set<Token>();
+  const coveredTokens = findUrlTokens(tokens);
   return facts.filter((fact) => {
     const factTokens = getTokens(tokens, fact);
     const isCovered = factTokens.every((token) => coveredTokens.has(token));

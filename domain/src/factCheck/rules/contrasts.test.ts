@@ -18,6 +18,7 @@ describe("the contrasts rule", () => {
   it.each([
     ["Food prices soared in the city.", "Food prices rose in the city."],
     ["Rents rose and wages fell.", "Wages dropped and rents climbed."],
+    ["It is the worst storm in years.", "It is the strongest storm in years."],
     ["Flapping evolved after gliding did.", "Gliding came before flapping evolved."],
   ])("accepts %j rewritten as %j", (original, rewrite) => {
     expect(checkFacts(original, rewrite).violations).toEqual([]);

@@ -24,6 +24,8 @@ const CONTEXT_RADIUS = 5;
 const MIN_SIMILARITY = 2;
 /** How much more similar a different meaning must be than the same meaning. */
 const SAME_MEANING_BONUS = 1.5;
+/** Standing between the same two tokens outweighs the same meaning in another slot. */
+const SAME_SLOT_BONUS = 2;
 /** Bounds the work for a contrast that a long text uses many times. */
 const MAX_CANDIDATE_COUNT = 30;
 
@@ -69,7 +71,8 @@ function countSharedAdjacent(term: Term, other: Term): number {
 function getSimilarity(term: Term, other: Term): number {
   const sharedWordCount = term.context.filter((stem) => other.context.includes(stem)).length;
   const bonus = term.meaning === other.meaning ? SAME_MEANING_BONUS : 0;
-  return sharedWordCount + countSharedAdjacent(term, other) + bonus;
+  const adjacentCount = countSharedAdjacent(term, other);
+  return sharedWordCount + adjacentCount + bonus + (adjacentCount === 2 ? SAME_SLOT_BONUS : 0);
 }
 
 function findCounterpart(term: Term, candidates: readonly Term[]): Term | undefined {
@@ -89,7 +92,8 @@ function isReplacement(term: Term, counterpart: Term): boolean {
 
 /** Leaves out the terms that `others` has with the same meaning in the same context. */
 function excludeUnchanged(terms: readonly Term[], others: readonly Term[]): Term[] {
-  const getKey = ({ meaning, context }: Term): string => `${meaning} ${context.join()}`;
+  const getKey = ({ meaning, adjacent, context }: Term): string =>
+    [meaning, ...adjacent, ...context].join();
   const otherKeys = new Set(others.map(getKey));
   return terms.filter((term) => !otherKeys.has(getKey(term)));
 }

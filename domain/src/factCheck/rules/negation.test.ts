@@ -11,6 +11,7 @@ describe("the negation rule", () => {
     ],
     ["The water is safe to drink.", "The water is not safe to drink.", "added", "not safe"],
     ["They found no evidence of fraud.", "They found evidence of fraud.", "missing", "no evidence"],
+    ["He has not resigned.", "He has resigned.", "missing", "not resigned"],
   ])("rejects %j rewritten as %j", (original, rewrite, change, text) => {
     expect(checkFacts(original, rewrite).violations).toContainEqual({
       rule: "negation",

@@ -11,6 +11,7 @@ describe("the numbers rule", () => {
     ["Hundreds of homes flooded.", "Some homes flooded.", "missing", "Hundreds of homes"],
     ["He faces one count.", "He faces two counts.", "added", "two counts"],
     ["Add 5 eggs, 5 figs and 7 nuts.", "Add 5 eggs, 7 figs and 7 nuts.", "changed", "5 figs"],
+    ["Half of the homes flooded.", "Some of the homes flooded.", "missing", "Half"],
   ])("rejects %j rewritten as %j", (original, rewrite, change, text) => {
     expect(checkFacts(original, rewrite).violations).toContainEqual({
       rule: "numbers",

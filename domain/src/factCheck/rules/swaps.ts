@@ -1,13 +1,10 @@
-import {
-  getContentStems,
-  getNeighbors,
-  getSourceText,
-  type AnalyzedText,
-} from "../analysis/analyzeText";
+import { getNeighbors, getSourceText, getTokens, type AnalyzedText } from "../analysis/analyzeText";
 import { groupBy } from "../analysis/collections";
 import { describeQuantity } from "../analysis/describeQuantity";
-import { isAttached, type TokenRange } from "../analysis/tokenize";
-import { COORDINATORS } from "../vocabulary/grammar";
+import { indexPhrases, matchPhrase } from "../analysis/phrases";
+import { isAttached, type Token, type TokenRange } from "../analysis/tokenize";
+import { COORDINATORS, SYMMETRIC_VERBS } from "../vocabulary/grammar";
+import { OUTCOMES } from "../vocabulary/outcomes";
 import { toFindings, type Finding } from "./rule";
 
 /** One occurrence of a number, date or name, with the features of its context. */
@@ -19,29 +16,46 @@ interface Mention {
 
 const COUNT_CONTEXT_RADIUS = 4;
 
+const OUTCOME_INDEX = indexPhrases(
+  Object.entries(OUTCOMES).map(
+    ([name, { definite, possible }]) => [name, `${definite}, ${possible}`] as const,
+  ),
+);
+
+/** Returns the words that describe the value at `range`: its clause, up to the next value. */
+function getDescribingWords(
+  text: AnalyzedText,
+  range: TokenRange,
+  valueTokens: ReadonlySet<Token>,
+): Token[] {
+  const clause = getNeighbors(text, range, COUNT_CONTEXT_RADIUS, "clauseIndex");
+  // A number between commas, as in "Swift, 29, said", belongs to the word before it.
+  if (clause.length === 0) return text.tokens.slice(range.startIndex - 1, range.startIndex);
+  const valueIndexes = clause.filter((token) => valueTokens.has(token)).map(({ index }) => index);
+  const lowerIndex = Math.max(...valueIndexes.filter((index) => index < range.startIndex));
+  const upperIndex = Math.min(...valueIndexes.filter((index) => index >= range.endIndex));
+  return clause.filter(({ index }) => index > lowerIndex && index < upperIndex);
+}
+
 function getValueMentions(text: AnalyzedText): Mention[] {
-  // "Died" and "killed" are one feature, so a swap cannot hide behind a synonym.
-  const outcomes = new Map(text.outcomes.map((match) => [match.startIndex, match.label]));
+  const quantities = text.quantities.filter((quantity) => !quantity.isOptional);
+  const valueTokens = new Set(
+    [...quantities, ...text.dates].flatMap((range) => getTokens(text.tokens, range)),
+  );
   function getFeatures(range: TokenRange): string[] {
-    const clause = getNeighbors(text, range, COUNT_CONTEXT_RADIUS, "clauseIndex");
-    // A number between commas, as in "Swift, 29, said", belongs to the word before it.
-    const neighbors =
-      clause.length > 0 ? clause : text.tokens.slice(range.startIndex - 1, range.startIndex);
+    const features = getDescribingWords(text, range, valueTokens)
+      .filter((token) => token.isContentWord)
+      // "Died" and "killed" are one feature, so a swap cannot hide behind a synonym.
+      .map(({ index, stem }) => matchPhrase(text.tokens, index, OUTCOME_INDEX)?.label ?? stem);
     const previousKey = text.tokens[range.startIndex - 1]?.key;
-    return [
-      ...getContentStems(neighbors.filter((token) => !outcomes.has(token.index))),
-      ...neighbors.flatMap((token) => outcomes.get(token.index) ?? []),
-      ...(previousKey === "from" || previousKey === "to" ? [previousKey] : []),
-    ];
+    return previousKey === "from" || previousKey === "to" ? [...features, previousKey] : features;
   }
   return [
-    ...text.quantities
-      .filter((quantity) => !quantity.isOptional)
-      .map((quantity) => ({
-        key: quantity.key,
-        text: describeQuantity(text, quantity),
-        features: [...getFeatures(quantity), ...(quantity.ratePeriod ? [quantity.ratePeriod] : [])],
-      })),
+    ...quantities.map((quantity) => ({
+      key: quantity.key,
+      text: describeQuantity(text, quantity),
+      features: [...getFeatures(quantity), ...(quantity.ratePeriod ? [quantity.ratePeriod] : [])],
+    })),
     ...text.dates.map((date) => ({
       key: date.label,
       text: getSourceText(text, date),
@@ -50,13 +64,27 @@ function getValueMentions(text: AnalyzedText): Mention[] {
   ];
 }
 
+/** Names may change places in "Ana and Ben" and "Ana met Ben", but not in "Ana's Ford and Ben's Kia". */
+function isInterchangeable(
+  tokens: readonly Token[],
+  { startIndex, endIndex }: TokenRange,
+): boolean {
+  function linksNames(link: Token | undefined, other: Token | undefined): boolean {
+    const key = link?.key ?? "";
+    return COORDINATORS.has(key) || (SYMMETRIC_VERBS.has(key) && other?.isCapitalized === true);
+  }
+  if (/^['’]/.test(tokens[startIndex]?.gap ?? "")) return false;
+  return (
+    linksNames(tokens[startIndex - 1], tokens[startIndex - 2]) ||
+    linksNames(tokens[endIndex], tokens[endIndex + 1])
+  );
+}
+
 /** A name's role shows in the adjacent words and their side: "X sued" is not "sued X". */
 function getNameMentions(text: AnalyzedText, keysByWord: ReadonlyMap<string, string>): Mention[] {
   return text.names.flatMap((name) => {
     const [previous, next] = [text.tokens[name.startIndex - 1], text.tokens[name.endIndex]];
-    // The members of a list may change places, but not their owners: "Ana's car and Ben's van".
-    const isListMember = [previous, next].some((token) => COORDINATORS.has(token?.key ?? ""));
-    if (isListMember && !/^['’]/.test(text.tokens[name.startIndex]?.gap ?? "")) return [];
+    if (isInterchangeable(text.tokens, name)) return [];
     const neighbors = getNeighbors(text, name, 2, "clauseIndex");
     const before = neighbors.filter((token) => token.index < name.startIndex);
     const after = isAttached(next) ? neighbors.slice(before.length) : [];

@@ -8,6 +8,7 @@ describe("the units rule", () => {
     ["Rents rose 5%.", "Rents rose 5 percentage points.", "changed", "5%"],
     ["It costs $9 a month.", "It costs $9 a year.", "changed", "$9 a month"],
     ["It opens at 6am.", "It opens at 6 p.m.", "changed", "6am"],
+    ["It cost 5 million.", "It cost $5 million.", "added", "$5 million"],
   ])("rejects %j rewritten as %j", (original, rewrite, change, text) => {
     expect(checkFacts(original, rewrite).violations).toContainEqual({
       rule: "units",

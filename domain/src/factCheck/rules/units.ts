@@ -22,15 +22,35 @@ function findChanged(before: Quantity[], after: Quantity[], property: Property):
   });
 }
 
-/** A number keeps its unit, currency and rate period. */
+/** Returns the numbers that the rewrite gives a unit which the original never uses. */
+function findInventedUnits(original: AnalyzedText, rewrite: AnalyzedText): Quantity[] {
+  const units = getValues(original.quantities, "unit");
+  return rewrite.quantities.filter(
+    (quantity) =>
+      quantity.unit !== undefined &&
+      !units.has(quantity.unit) &&
+      !isDuration(quantity) &&
+      !quantity.isOptional &&
+      original.quantitiesByKey.has(quantity.key),
+  );
+}
+
+/** A number keeps its unit, currency and rate period, and gains none. */
 export function checkUnits(original: AnalyzedText, rewrite: AnalyzedText): Finding[] {
   const changed = [...original.quantitiesByKey].flatMap(([key, before]) => {
     const after = rewrite.quantitiesByKey.get(key);
     if (!after) return [];
     return [...findChanged(before, after, "unit"), ...findChanged(before, after, "ratePeriod")];
   });
-  return toFindings(
-    "changed",
-    changed.map((quantity) => describeQuantity(original, quantity)),
-  );
+  const invented = findInventedUnits(original, rewrite);
+  return [
+    ...toFindings(
+      "changed",
+      changed.map((quantity) => describeQuantity(original, quantity)),
+    ),
+    ...toFindings(
+      "added",
+      invented.map((quantity) => describeQuantity(rewrite, quantity)),
+    ),
+  ];
 }

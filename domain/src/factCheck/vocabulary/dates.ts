@@ -37,6 +37,8 @@ export const RELATIVE_DATES: [label: string, phrases: string][] = [
   ["yesterday", `yesterday, last night`],
   ["today", `today, tonight, this morning, this afternoon, this evening`],
   ["tomorrow", `tomorrow`],
+  ["noon", `noon, midday`],
+  ["midnight", `midnight`],
   ...PERIODS.flatMap((period) =>
     ["last", "this", "next"].map((word): [string, string] => [
       `${word} ${period}`,

@@ -34,7 +34,8 @@ export const AGENTIVE_VERBS = parseSet(`said, says, told, tells, wrote, writes, 
   warned, urged, accused, praised, thanked, apologised, apologized, agreed, refused, declined,
   believes, thinks, hopes, wants, wanted, decided, promised, pleaded, testified, resigned, retired,
   joined, signed, met, married, visited, won, scored, played, bought, sold, founded, composed,
-  performed, sang, starred, tweeted, posted, spoke, expressed, described, received, who`);
+  performed, sang, starred, tweeted, posted, spoke, expressed, described, received, sued, defeated,
+  unveiled, who`);
 
 /** Common nouns that can be the subject of an agentive verb without an article. */
 export const BARE_SUBJECTS = parseSet(`people, staff, management, everyone, everybody, nobody,

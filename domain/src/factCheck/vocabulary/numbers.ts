@@ -45,7 +45,9 @@ export const SCALE_LETTERS: ReadonlyMap<string, number> = new Map(
   Object.entries({ k: 1e3, m: 1e6, b: 1e9 }),
 );
 
-export const VAGUE_MAGNITUDES = parseSet(`tens, dozens, hundreds, thousands, millions, billions`);
+/** Plurals that state an amount without a value of their own. */
+export const VAGUE_MAGNITUDES = parseSet(`thirds, fifths, tenths, tens, dozens, hundreds, thousands,
+  millions, billions`);
 
 /** Words that show the number before them to be a count, even when it is "one". */
 export const COUNTED_WORDS = parseSet(`person, man, woman, child, dead, killed, died, injured,

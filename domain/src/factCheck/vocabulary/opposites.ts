@@ -9,10 +9,11 @@ export const OPPOSITES = [
     downturn, low, lowest, below, less, fewer, slow*, dwindle*, diminish*, contraction, ease*,
     lessen*, curb*, dampen*, hinder*, hamper*, restrict*, halve*
     | unchanged, flat, stagnant, stagnate*`,
-  `improve*, improvement*, better, best, recover*, strengthen*, strong, stronger, strongest,
+  `improve*, improvement*, better, best, recover*,
     positive, good, well, favourable, favorable, outperform*, thrive*
-    | worsen*, worse, worst, deteriorate*, deterioration, decline*, weaken*, weak, weaker, weakest,
+    | worsen*, worse, worst, deteriorate*, deterioration, decline*,
     negative, bad, poor, poorly, badly, struggle*, falter*, underperform*`,
+  `strengthen*, strong, stronger, strongest | weaken*, weak, weaker, weakest`,
   `profit*, earn*, gain*, surplus | loss, losses, lose*, deficit`,
   `win*, victory*, winner*, beat* | lose*, loss, losses, loser*, beaten by | draw, drew`,
   `succeed*, success, successful, successfully, manage* to | fail*, failure*, unsuccessful`,
