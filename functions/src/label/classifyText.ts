@@ -1,27 +1,55 @@
 import type { Tone } from "@softspoken/domain";
-import model from "./weights/labelModel.json";
+import { computeIntensity, selectTone } from "./calibration";
+import { decodeModel } from "./modelFile";
+import type { EmotionScores } from "./modelTypes";
+import { scoreSentence } from "./scoreSentence";
+import modelFile from "./weights/labelModel.json";
 
-export interface Classification {
-  valence: number;
-  distress: number;
+/**
+ * News puts its main event first, and the model is trained on headlines and leads. Only the
+ * opening sentences count, so the length of the rest neither saturates nor dilutes the result.
+ */
+const SENTENCE_WEIGHTS = [4, 2, 1];
+const MAX_SCANNED_LENGTH = 700;
+/** A line, split at sentence ends. The minimum length avoids most splits at "Mr." or "U.S.". */
+const SENTENCE_PATTERN = /\S.{79,}?[.!?](?=\s)|\S.*/g;
+/** The share of a later sentence's extra distress that is added to the first sentence's. */
+const LATER_DISTRESS_SHARE = 0.75;
+
+export interface Classification extends EmotionScores {
+  /** An integer from 0 to 10. */
   intensity: number;
   tone: Tone;
 }
 
-const scores = model.scores.split(" ").map(Number);
-const scoreByWord = new Map(model.words.split(" ").map((word, index) => [word, scores[index]]));
+const model = decodeModel(modelFile);
 
-function selectTone(valence: number): Tone {
-  if (valence <= -0.6) return "distressing";
-  if (valence <= -0.2) return "serious";
-  if (valence < 0.2) return "neutral";
-  return valence < 0.6 ? "hopeful" : "uplifting";
+/** A distressing lead raises the distress of a mild headline, and a mild lead never lowers it. */
+function combineScores(sentenceScores: EmotionScores[]): EmotionScores {
+  const [first] = sentenceScores;
+  if (!first) return { valence: 0, distress: 0 };
+
+  let weightedValence = 0;
+  let totalWeight = 0;
+  sentenceScores.forEach(({ valence }, index) => {
+    const weight = SENTENCE_WEIGHTS[index] ?? 0;
+    weightedValence += weight * valence;
+    totalWeight += weight;
+  });
+  const maxDistress = Math.max(...sentenceScores.map(({ distress }) => distress));
+  return {
+    valence: weightedValence / totalWeight,
+    distress: first.distress + LATER_DISTRESS_SHARE * (maxDistress - first.distress),
+  };
 }
 
+/** Estimates how English news text feels to a reader. Text with no known word is neutral. */
 export function classifyText(text: string): Classification {
-  const words = text.toLowerCase().match(/\p{L}+/gu) ?? [];
-  const total = words.reduce((sum, word) => sum + (scoreByWord.get(word) ?? 0), 0);
-  const valence = Math.tanh(total / Math.sqrt(words.length + 1));
-  const distress = Math.max(0, -valence);
-  return { valence, distress, intensity: Math.round(distress * 10), tone: selectTone(valence) };
+  const sentences = text.trimStart().slice(0, MAX_SCANNED_LENGTH).match(SENTENCE_PATTERN) ?? [];
+  const scores = combineScores(
+    sentences
+      .slice(0, SENTENCE_WEIGHTS.length)
+      .flatMap((sentence) => scoreSentence(sentence, model) ?? []),
+  );
+  return { ...scores, intensity: computeIntensity(scores), tone: selectTone(scores) };
 }

@@ -7,11 +7,13 @@ import {
 } from "@softspoken/domain";
 import { classifyText } from "./classifyText";
 
+/** Intensity and tone come from the headline and lead; mental load also counts the full text. */
 export function computeLabel(
   article: Pick<Article, "id" | "title" | "summary" | "bodyText">,
   computedAt: Date,
 ): NutritionLabel {
-  const { intensity, tone } = classifyText(`${article.title} ${article.summary}`);
+  const lead = article.summary.trim() || (article.bodyText ?? "");
+  const { intensity, tone } = classifyText(`${article.title}\n${lead}`);
   return {
     articleId: article.id,
     intensity,
