@@ -25,3 +25,5 @@ export * from "./rewrite/describeRewrite";
 export * from "./history";
 export * from "./support/helplines";
 export * from "./support/mentionsSelfHarm";
+export * from "./regionSearch";
+export * from "./typedCode";

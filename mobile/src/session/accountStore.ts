@@ -1,4 +1,4 @@
-import { verifyCodeResponseSchema } from "@softspoken/domain";
+import { RESEND_COOLDOWN_SECONDS, verifyCodeResponseSchema } from "@softspoken/domain";
 import { createStore, type StoreApi } from "zustand";
 import { getErrorCode } from "../services/ApiError";
 import type { Services } from "../services/types";
@@ -10,10 +10,16 @@ import { openSession, type Session } from "./openSession";
 /** Why the last session ended, for the Welcome screen to say. */
 export type SignOutReason = "signedOut" | "revoked" | "accountDeleted" | "phoneErased";
 
+export interface SentCode {
+  email: string;
+  sentAtMs: number;
+}
+
 interface AccountState {
   status: "loading" | "ready" | "failed";
   session: Session | null;
   signOutReason: SignOutReason | null;
+  sentCode: SentCode | null;
   /** Opens the stored account, if there is one. */
   start: () => Promise<void>;
   requestCode: (email: string) => Promise<void>;
@@ -48,7 +54,7 @@ export function createAccountStore(services: Services): AccountStore {
         if (uid !== currentAccount.uid) handleRevoked();
       }),
     );
-    store.setState({ session, signOutReason: null });
+    store.setState({ session, signOutReason: null, sentCode: null });
     return session;
   }
 
@@ -110,6 +116,7 @@ export function createAccountStore(services: Services): AccountStore {
     status: "loading",
     session: null,
     signOutReason: null,
+    sentCode: null,
 
     async start() {
       set({ status: "loading" });
@@ -122,7 +129,12 @@ export function createAccountStore(services: Services): AccountStore {
     },
 
     async requestCode(email) {
+      // A reader who goes back and enters the same address continues with the code already sent.
+      const { sentCode } = get();
+      const cooldownMs = RESEND_COOLDOWN_SECONDS * 1000;
+      if (sentCode?.email === email && Date.now() - sentCode.sentAtMs < cooldownMs) return;
       await functions.callFunction({ name: "requestCode", body: { email } });
+      set({ sentCode: { email, sentAtMs: Date.now() } });
     },
 
     signIn: (email, code) =>

@@ -9,6 +9,7 @@ const VARIANT_CLASSES = {
   cardTitle: "font-serif-medium text-card-title",
   articleBody: "font-serif text-article",
   quote: "font-serif text-body",
+  digit: "font-sans-medium text-headline",
   body: "font-sans text-body",
   bodyMedium: "font-sans-medium text-body",
   bodyStrong: "font-sans-semibold text-body",

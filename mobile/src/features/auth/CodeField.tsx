@@ -1,0 +1,55 @@
+import { CODE_LENGTH, parseTypedCode } from "@softspoken/domain";
+import { useState, type ReactNode } from "react";
+import { TextInput, View } from "react-native";
+import { Text } from "../../components/ui/Text";
+import { useScheme } from "../../theme/Theme";
+
+interface CodeFieldProps {
+  code: string;
+  onChange: (code: string) => void;
+  isInvalid: boolean;
+}
+
+/** One text field, so that autofill and paste work, drawn as a cell for each digit. */
+export function CodeField({ code, onChange, isInvalid }: CodeFieldProps): ReactNode {
+  const [isFocused, setIsFocused] = useState(false);
+
+  function getBorderClass(cellIndex: number): string {
+    if (isInvalid) return "border border-accentRed";
+    return isFocused && cellIndex === code.length
+      ? "border-2 border-primary"
+      : "border border-border";
+  }
+
+  return (
+    <View>
+      <View aria-hidden className="flex-row gap-2">
+        {Array.from({ length: CODE_LENGTH }, (_, cellIndex) => (
+          <View
+            key={cellIndex}
+            className={`min-h-[62px] flex-1 items-center justify-center rounded-control bg-surface ${getBorderClass(cellIndex)}`}
+          >
+            <Text variant="digit" maxFontSizeMultiplier={1.5}>
+              {code[cellIndex]}
+            </Text>
+          </View>
+        ))}
+      </View>
+      {/* Faint rather than invisible: iOS sends no touches, and so no Paste menu, at opacity 0. */}
+      <TextInput
+        aria-label="Sign-in code"
+        autoFocus
+        caretHidden
+        value={code}
+        onChangeText={(text) => onChange(parseTypedCode(text, code))}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        keyboardAppearance={useScheme()}
+        selectionColor="transparent"
+        className="absolute inset-0 text-transparent opacity-5 outline-none"
+      />
+    </View>
+  );
+}

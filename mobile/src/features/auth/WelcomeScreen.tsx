@@ -1,0 +1,120 @@
+import { emailSchema } from "@softspoken/domain";
+import { router } from "expo-router";
+import { useState, type ReactNode } from "react";
+import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useStore } from "zustand";
+import { Landscape } from "../../components/brand/Landscape";
+import { Logo } from "../../components/brand/Logo";
+import { Banner, type BannerProps } from "../../components/ui/Banner";
+import { Button } from "../../components/ui/Button";
+import { Text } from "../../components/ui/Text";
+import { TextField } from "../../components/ui/TextField";
+import { useAccountStore } from "../../session/AccountContext";
+import type { SignOutReason } from "../../session/accountStore";
+import { useSignInRequest } from "./useSignInRequest";
+
+const INVALID_EMAIL_MESSAGE = "Enter an email address like name@example.com.";
+
+const SIGN_OUT_NOTICES: Record<SignOutReason, BannerProps | null> = {
+  signedOut: null,
+  revoked: {
+    icon: "key-outline",
+    title: "Please sign in again",
+    message: "Your history is still on this phone.",
+  },
+  accountDeleted: {
+    icon: "checkmark-circle-outline",
+    accent: "primary",
+    title: "Your account and data were deleted",
+  },
+  phoneErased: {
+    icon: "checkmark-circle-outline",
+    accent: "primary",
+    title: "Your data was erased from this phone",
+    message: "To delete the account too, sign in again when you’re connected.",
+  },
+};
+
+export function WelcomeScreen(): ReactNode {
+  const insets = useSafeAreaInsets();
+  const { signOutReason, requestCode } = useStore(useAccountStore());
+  const { pendingName, error, clearError, runRequest } = useSignInRequest<"send">();
+  const [typedEmail, setTypedEmail] = useState("");
+  const [isEmailInvalid, setIsEmailInvalid] = useState(false);
+  const notice = signOutReason && SIGN_OUT_NOTICES[signOutReason];
+
+  function changeEmail(text: string): void {
+    setTypedEmail(text);
+    setIsEmailInvalid(false);
+    clearError();
+  }
+
+  function submitEmail(): void {
+    const email = emailSchema.safeParse(typedEmail).data;
+    setIsEmailInvalid(email === undefined);
+    if (email === undefined) return;
+    runRequest("send", async () => {
+      await requestCode(email);
+      router.navigate("/code");
+    });
+  }
+
+  return (
+    <View className="flex-1 bg-background" style={{ paddingBottom: insets.bottom }}>
+      <KeyboardAvoidingView behavior="padding" className="flex-1">
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          bounces={false}
+          contentContainerClassName="grow"
+        >
+          <View className="grow justify-center px-7 pb-12" style={{ paddingTop: insets.top + 24 }}>
+            <Landscape accent="primary" />
+            <View className="flex-row items-center justify-between gap-4">
+              <View className="pb-10">
+                <Logo width={160} />
+              </View>
+              <View className="mt-10 aspect-square w-[104px] shrink rounded-full bg-illustrationAccent" />
+            </View>
+          </View>
+          <View className="gap-2 px-gutter pb-8 pt-6">
+            <Text variant="overline" color="primary">
+              Softspoken
+            </Text>
+            <Text role="heading" variant="title">
+              The news, in a tone you can take today.
+            </Text>
+            <Text color="textMuted">
+              Tell us how you feel. We soften the wording and check that names, numbers, dates and
+              quotes stay the same.
+            </Text>
+          </View>
+        </ScrollView>
+        <View className="gap-3 px-gutter pb-4 pt-2">
+          {notice && <Banner {...notice} />}
+          <TextField
+            label="Email address"
+            icon="mail-outline"
+            value={typedEmail}
+            onChangeText={changeEmail}
+            onSubmitEditing={submitEmail}
+            error={isEmailInvalid ? INVALID_EMAIL_MESSAGE : error?.message}
+            inputMode="email"
+            autoComplete="email"
+            autoCapitalize="none"
+            autoCorrect={false}
+            enterKeyHint="send"
+          />
+          <Button
+            label={error ? "Try again" : "Email me a code"}
+            isLoading={pendingName !== null}
+            onPress={submitEmail}
+          />
+          <Text variant="caption" color="textMuted" className="text-center">
+            No password. Your mood history stays on this phone.
+          </Text>
+        </View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
