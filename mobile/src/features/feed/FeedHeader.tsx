@@ -1,0 +1,43 @@
+import { format } from "date-fns";
+import type { ReactNode } from "react";
+import { View, type ViewProps } from "react-native";
+import { Landscape } from "../../components/brand/Landscape";
+import { Text } from "../../components/ui/Text";
+import type { Accent } from "../../theme/colors";
+import { useVisibleWeather } from "../weather/useVisibleWeather";
+import { WeatherAttribution } from "../weather/WeatherAttribution";
+import { WeatherChip } from "../weather/WeatherChip";
+import { formatGreeting } from "./feedWording";
+import { MoodChip } from "./MoodChip";
+import { useCurrentTime } from "./useCurrentTime";
+
+const SUN = { size: 46, top: 20, right: 28 };
+
+interface FeedHeaderProps {
+  accent: Accent;
+  onLayout: ViewProps["onLayout"];
+}
+
+export function FeedHeader({ accent, onLayout }: FeedHeaderProps): ReactNode {
+  const now = useCurrentTime();
+  const weather = useVisibleWeather(now);
+  return (
+    <View onLayout={onLayout} className="px-gutter pt-4">
+      <Landscape accent={accent} sun={SUN} />
+      <View className="gap-0.5 pr-14">
+        <Text variant="overline" color="textMuted">
+          {format(now, "EEEE, d MMMM")}
+        </Text>
+        <Text role="heading" variant="title" maxFontSizeMultiplier={1.5}>
+          {formatGreeting(now)}
+        </Text>
+      </View>
+      <View className="mt-3 flex-row flex-wrap gap-2">
+        <MoodChip />
+        {weather && <WeatherChip weather={weather} now={now} />}
+      </View>
+      {/* The space is reserved, so the stories do not move when the weather arrives. */}
+      <View className="min-h-11">{weather && <WeatherAttribution />}</View>
+    </View>
+  );
+}

@@ -1,0 +1,29 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { MoodGlyph } from "../../components/brand/MoodGlyph";
+import { Icon } from "../../components/ui/Icon";
+import { Text } from "../../components/ui/Text";
+import { Touchable } from "../../components/ui/Touchable";
+import { getMoodAccent } from "../../theme/colors";
+import { useActiveMood } from "../history/useActiveMood";
+
+const NO_MOOD_TEXT = "How are you feeling?";
+
+export function MoodChip(): ReactNode {
+  const mood = useActiveMood();
+  const accent = getMoodAccent(mood?.preset ?? null);
+  return (
+    <Touchable
+      label={mood ? `Mood: ${mood.name}` : NO_MOOD_TEXT}
+      accessibilityHint="Opens the check-in"
+      onPress={() => router.navigate("/check-in")}
+      className="min-h-11 max-w-full flex-row items-center gap-1.5 rounded-card bg-surface px-3 py-2"
+    >
+      <MoodGlyph preset={mood?.preset ?? null} width={28} />
+      <Text variant="smallStrong" color={accent} numberOfLines={mood ? 1 : 2} className="shrink">
+        {mood?.name ?? NO_MOOD_TEXT}
+      </Text>
+      <Icon name="chevron-down" size={14} color={accent} />
+    </Touchable>
+  );
+}
