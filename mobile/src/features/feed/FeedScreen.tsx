@@ -13,6 +13,7 @@ import { getMoodAccent } from "../../theme/colors";
 import { useColors } from "../../theme/Theme";
 import { useActiveMood } from "../history/useActiveMood";
 import { ToggleHint } from "../rewrite/ToggleHint";
+import { useSetting } from "../settings/useSettings";
 import { FeedBanner } from "./FeedBanner";
 import { FeedEmptyState } from "./FeedEmptyState";
 import { FeedHeader } from "./FeedHeader";
@@ -36,6 +37,7 @@ export function FeedScreen(): ReactNode {
   const headerHeight = useRef(Infinity);
   const listRef = useRef<FlashListRef<FeedRow>>(null);
   const content = useFeedContent(tab);
+  const hasSeenToggleHint = useSetting("hasSeenToggleHint");
   useScrollToTop(listRef);
 
   const scrollToTop = useCallback(() => listRef.current?.scrollToTop({ animated: true }), []);
@@ -97,9 +99,11 @@ export function FeedScreen(): ReactNode {
               {content.rows.length > 0 && (
                 <>
                   <FeedBanner isLoaded={content.isLoaded} />
-                  <View className="px-gutter">
-                    <ToggleHint />
-                  </View>
+                  {!hasSeenToggleHint && (
+                    <View className="px-gutter pb-3">
+                      <ToggleHint />
+                    </View>
+                  )}
                 </>
               )}
             </>

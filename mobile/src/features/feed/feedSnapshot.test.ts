@@ -10,7 +10,7 @@ const snapshot: FeedSnapshot = {
   ],
   isStale: false,
   interests: ["world", "food"],
-  regionCode: "gb-leeds",
+  regionCode: "GB-LDS",
   fetchedAt: "2027-01-11T09:00:00.000Z",
 };
 
@@ -30,9 +30,6 @@ it("omits the cached stories of a removed interest", () => {
   expect(selectIds("forYou", { interests: ["food"] })).toEqual(["food"]);
 });
 
-it.each(["gb-london", null])(
-  "omits cached local stories when the region becomes %s",
-  (regionCode) => {
-    expect(selectIds("local", { regionCode })).toEqual([]);
-  },
-);
+it.each(["GB-LND", null])("omits cached local stories when the region becomes %s", (regionCode) => {
+  expect(selectIds("local", { regionCode })).toEqual([]);
+});

@@ -38,10 +38,10 @@ afterEach(() => vi.useRealTimers());
 
 describe("loading", () => {
   it("requests the saved interests and region", async () => {
-    const { phone } = await openLoadedSession({ interests: ["food"], regionCode: "gb-leeds" });
+    const { phone } = await openLoadedSession({ interests: ["food"], regionCode: "GB-LDS" });
 
     expect(phone.getRequests("feed").map((request) => request.body)).toEqual([
-      { sections: ["food"], regionCode: "gb-leeds" },
+      { sections: ["food"], regionCode: "GB-LDS" },
     ]);
   });
 
@@ -92,7 +92,7 @@ describe("loading", () => {
 });
 
 describe("a change of settings", () => {
-  it.each<Partial<Settings>>([{ interests: ["world", "food"] }, { regionCode: "gb-leeds" }])(
+  it.each<Partial<Settings>>([{ interests: ["world", "food"] }, { regionCode: "GB-LDS" }])(
     "reloads for %j",
     async (change) => {
       const { session } = await openLoadedSession();

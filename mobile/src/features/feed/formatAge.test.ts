@@ -1,4 +1,4 @@
-import { subMinutes } from "date-fns";
+import { subMinutes } from "date-fns/subMinutes";
 import { expect, it } from "vitest";
 import { describeAge, formatAge } from "./formatAge";
 
