@@ -1,0 +1,173 @@
+import { describe, expect, it } from "vitest";
+import type { FakePhone } from "../../../test/fakePhone";
+import { createArticle, createEntitlement } from "../../../test/fixtures";
+import { openTestSession } from "../../../test/openTestSession";
+import { getRewriteId } from "./rewriteStore";
+import {
+  answerRewrites,
+  createReadyResponse,
+  createRewritingPhone,
+  delayRewrites,
+  exhaustRewrites,
+  failRewrites,
+  REWRITTEN_TITLE,
+} from "./test/rewriteFixtures";
+
+const ARTICLE = createArticle();
+const CORRECTED_ARTICLE = createArticle({ bodyText: "A ferocious gale cut power to 9,000 homes." });
+const REWRITE_ID = getRewriteId(ARTICLE.id, "Anxious");
+
+async function openStore(existingPhone?: FakePhone) {
+  const phone = existingPhone ?? (await createRewritingPhone());
+  const session = await openTestSession(phone);
+  const { getState } = session.rewrites;
+  return { phone, session, getState, requestRewrite: getState().requestRewrite };
+}
+
+describe("a rewrite request", () => {
+  it("sends the story with a preset's name and key", async () => {
+    const { phone, requestRewrite } = await openStore();
+    await requestRewrite(ARTICLE, "Anxious");
+    expect(phone.getRequests("rewrite")[0]?.body).toEqual({
+      articleId: ARTICLE.id,
+      title: ARTICLE.title,
+      text: ARTICLE.bodyText,
+      mood: "Anxious",
+      moodKey: "anxious",
+    });
+  });
+
+  it("sends a hash as the key of a custom mood", async () => {
+    const { phone, requestRewrite } = await openStore();
+    await requestRewrite(ARTICLE, "Scattered");
+    const moodKey = await phone.services.device.hashText("scattered");
+    expect(phone.getRequests("rewrite")[0]?.body).toMatchObject({ mood: "Scattered", moodKey });
+  });
+
+  it("passes on the entitlement of the response", async () => {
+    const { session, requestRewrite } = await openStore();
+    await requestRewrite(ARTICLE, "Anxious");
+    expect(session.entitlement.getState().current?.rewritesUsedToday).toBe(1);
+  });
+
+  it("is sent once for a double tap", async () => {
+    const { phone, requestRewrite } = await openStore();
+    await Promise.all([requestRewrite(ARTICLE, "Anxious"), requestRewrite(ARTICLE, "Anxious")]);
+    expect(phone.getRequests("rewrite")).toHaveLength(1);
+  });
+
+  it("stores nothing when it ends after a sign-out", async () => {
+    const { phone, session, requestRewrite } = await openStore();
+    const releaseResponses = delayRewrites(phone);
+    const completion = requestRewrite(ARTICLE, "Anxious");
+    await session.close();
+    releaseResponses();
+    await completion;
+    expect((await openStore(phone)).getState().rewrites).toEqual({});
+  });
+});
+
+describe("a stored rewrite", () => {
+  it("is served offline after a restart", async () => {
+    const { phone, requestRewrite } = await openStore();
+    await requestRewrite(ARTICLE, "Anxious");
+    phone.setOnline(false);
+    const restarted = await openStore(phone);
+    expect(await restarted.requestRewrite(ARTICLE, "Anxious")).toBeNull();
+    expect(restarted.getState().rewrites[REWRITE_ID]?.title).toBe(REWRITTEN_TITLE);
+  });
+
+  it("is not reused for another mood", async () => {
+    const { phone, requestRewrite } = await openStore();
+    await requestRewrite(ARTICLE, "Anxious");
+    await requestRewrite(ARTICLE, "Tired");
+    expect(phone.getRequests("rewrite")).toHaveLength(2);
+  });
+
+  it("is reused for a custom mood typed with other capitals", async () => {
+    const { phone, requestRewrite } = await openStore();
+    await requestRewrite(ARTICLE, "Worn out");
+    await requestRewrite(ARTICLE, "worn OUT");
+    expect(phone.getRequests("rewrite")).toHaveLength(1);
+  });
+
+  it("is replaced after a publisher's correction", async () => {
+    const { getState, requestRewrite } = await openStore();
+    await requestRewrite(ARTICLE, "Anxious");
+    await requestRewrite(CORRECTED_ARTICLE, "Anxious");
+    expect(getState().rewrites[REWRITE_ID]?.passages[0]?.rewrite).toContain("9,000");
+  });
+
+  it("is not replaced by a late response for the uncorrected text", async () => {
+    const { phone, getState, requestRewrite } = await openStore();
+    const releaseResponses = delayRewrites(phone);
+    const lateCompletion = requestRewrite(ARTICLE, "Anxious");
+    await expect.poll(() => phone.getRequests("rewrite")).toHaveLength(1);
+    answerRewrites(phone);
+    await requestRewrite(CORRECTED_ARTICLE, "Anxious");
+    releaseResponses();
+    await lateCompletion;
+    expect(getState().rewrites[REWRITE_ID]?.passages[0]?.rewrite).toContain("9,000");
+  });
+
+  it("is still shown when storage is full", async () => {
+    const { phone, getState, requestRewrite } = await openStore();
+    phone.storage.isWriteFailing = () => true;
+    await requestRewrite(ARTICLE, "Anxious");
+    expect(getState().rewrites[REWRITE_ID]?.title).toBe(REWRITTEN_TITLE);
+  });
+});
+
+describe("a failure", () => {
+  it.each([
+    ["quota_exceeded", "limit"],
+    ["rate_limited", "busy"],
+    ["timeout", "timeout"],
+    ["unreachable", "unreachable"],
+    ["text_too_long", "tooLong"],
+    ["internal", "unavailable"],
+  ] as const)("maps the error %s to %s", async (code, failure) => {
+    const { phone, requestRewrite } = await openStore();
+    failRewrites(phone, code);
+    expect(await requestRewrite(ARTICLE, "Anxious")).toBe(failure);
+  });
+
+  it("is reported for a malformed response", async () => {
+    const { phone, requestRewrite } = await openStore();
+    phone.handlers.rewrite = () => ({ data: "<html>" });
+    expect(await requestRewrite(ARTICLE, "Anxious")).toBe("unavailable");
+  });
+
+  it("is reported, and nothing stored, when the phone's own check finds a changed fact", async () => {
+    const { phone, getState, requestRewrite } = await openStore();
+    const title = REWRITTEN_TITLE.replace("3,100", "310");
+    phone.handlers.rewrite = (request) => ({ data: { ...createReadyResponse(request), title } });
+    expect(await requestRewrite(ARTICLE, "Anxious")).toBe("unsafe");
+    expect(getState().rewrites).toEqual({});
+  });
+
+  it("needs no request for text over the word limit", async () => {
+    const { phone, requestRewrite } = await openStore();
+    const article = createArticle({ bodyText: "word ".repeat(4001) });
+    expect(await requestRewrite(article, "Anxious")).toBe("tooLong");
+    expect(phone.getRequests("rewrite")).toEqual([]);
+  });
+
+  it("at the limit refreshes a counter that was out of date", async () => {
+    const { phone, session, requestRewrite } = await openStore();
+    await expect.poll(() => session.entitlement.getState().current).not.toBeNull();
+    exhaustRewrites(phone, "free");
+    await requestRewrite(ARTICLE, "Anxious");
+    expect(session.entitlement.getState().current?.rewritesUsedToday).toBe(5);
+  });
+
+  it("at the limit is cleared by an upgrade", async () => {
+    const { phone, session, getState, requestRewrite } = await openStore();
+    exhaustRewrites(phone, "free");
+    await requestRewrite(ARTICLE, "Anxious");
+    expect(getState().attempts[REWRITE_ID]?.failure).toBe("limit");
+    const premium = createEntitlement({ tier: "premium", rewritesUsedToday: 5 });
+    session.entitlement.getState().setEntitlement(premium);
+    expect(getState().attempts[REWRITE_ID]).toBeUndefined();
+  });
+});
