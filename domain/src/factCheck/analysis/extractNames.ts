@@ -48,6 +48,13 @@ export function isUppercase(token: Token): boolean {
 }
 
 function isTitleCase(sentence: readonly Token[]): boolean {
+  // A lowercase content word settles most sentences without a regular expression.
+  if (
+    sentence.some(
+      ({ isContentWord, text, key, gap }) => isContentWord && text === key && gap === " ",
+    )
+  )
+    return false;
   // The second part of "Break-in" or "3bn" stays lowercase in Title Case.
   const words = sentence.filter(
     ({ type, key, gap, index }) =>

@@ -44,7 +44,8 @@ function findUnmatchedNames(
   if (candidates.length === 0) return [];
   const targetWords = new Set(target.tokens.map(normalizeName));
   const targetPlaces = new Set(target.places.values());
-  const targetAcronyms = findPossibleAcronyms(target);
+  const hasAcronym = candidates.some(({ words }) => words.some(isUppercase));
+  const targetAcronyms = hasAcronym ? findPossibleAcronyms(target) : new Set<string>();
 
   function hasWord(word: Token): boolean {
     const place = source.places.get(word.index);

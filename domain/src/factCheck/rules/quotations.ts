@@ -19,9 +19,12 @@ function findSuccessors(text: AnalyzedText, words: ReadonlySet<string>): Map<str
 }
 
 function findUnmatchedQuotations(source: AnalyzedText, target: AnalyzedText): string[] {
-  const quotedTokens = source.quotations.flatMap((range) => getTokens(source.tokens, range));
+  const targetTexts = new Set(target.quotations.map((quotation) => quotation.text));
+  const candidates = source.quotations.filter((quotation) => !targetTexts.has(quotation.text));
+  if (candidates.length === 0) return [];
+  const quotedTokens = candidates.flatMap((range) => getTokens(source.tokens, range));
   const successors = findSuccessors(target, new Set(quotedTokens.map((token) => token.key)));
-  return source.quotations
+  return candidates
     .filter((quotation) =>
       getTokens(source.tokens, quotation).some((token, index, tokens) => {
         const next = tokens[index + 1];

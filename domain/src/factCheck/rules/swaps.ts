@@ -1,6 +1,6 @@
 import { getNeighbors, getSourceText, getTokens, type AnalyzedText } from "../analysis/analyzeText";
 import { groupBy } from "../analysis/collections";
-import { describeQuantity } from "../analysis/describeQuantity";
+import { getQuantityPhrase } from "../analysis/describeQuantity";
 import { indexPhrases, matchPhrase } from "../analysis/phrases";
 import { isAttached, type Token, type TokenRange } from "../analysis/tokenize";
 import { COORDINATORS, SYMMETRIC_VERBS } from "../vocabulary/grammar";
@@ -10,7 +10,7 @@ import { toFindings, type Finding } from "./rule";
 /** One occurrence of a number, date or name, with the features of its context. */
 interface Mention {
   key: string;
-  text: string;
+  range: TokenRange;
   features: string[];
 }
 
@@ -53,12 +53,12 @@ function getValueMentions(text: AnalyzedText): Mention[] {
   return [
     ...quantities.map((quantity) => ({
       key: quantity.key,
-      text: describeQuantity(text, quantity),
+      range: getQuantityPhrase(text, quantity),
       features: [...getFeatures(quantity), ...(quantity.ratePeriod ? [quantity.ratePeriod] : [])],
     })),
     ...text.dates.map((date) => ({
       key: date.label,
-      text: getSourceText(text, date),
+      range: date,
       features: getFeatures(date),
     })),
   ];
@@ -95,19 +95,18 @@ function getNameMentions(text: AnalyzedText, keysByWord: ReadonlyMap<string, str
     if (after.length === 2) features.push(`_ ${after[0]?.stem} ${after[1]?.stem}`);
     const key = keysByWord.get(text.tokens[name.endIndex - 1]?.key ?? "");
     if (key === undefined) return [];
-    return [{ key, text: getSourceText(text, name), features }];
+    return [{ key, range: name, features }];
   });
 }
 
 /** Maps each word of a name to the longest name that has it, so "Ford" is "Ford Motor Company". */
 function getNameKeys(text: AnalyzedText): Map<string, string> {
   const shortestFirst = [...text.names].sort((a, b) => a.words.length - b.words.length);
-  return new Map(
-    shortestFirst.flatMap((name) => {
-      const key = getSourceText(text, name);
-      return name.words.map((word) => [word.key, key] as const);
-    }),
-  );
+  const keysByWord = new Map<string, string>();
+  for (const { words, startIndex } of shortestFirst) {
+    for (const word of words) keysByWord.set(word.key, String(startIndex));
+  }
+  return keysByWord;
 }
 
 /** Maps each feature to the one key that has it. A shared feature maps to undefined. */
@@ -122,9 +121,12 @@ function findFeatureOwners(mentions: readonly Mention[]): Map<string, string | u
 }
 
 /** Returns the mentions in `after` of two keys that each have the other's context in `before`. */
-function findSwapped(before: readonly Mention[], after: readonly Mention[]): string[] {
+function findSwapped(before: readonly Mention[], after: readonly Mention[]): TokenRange[] {
   const owners = findFeatureOwners(before);
-  const moves = after.flatMap((mention) => {
+  const displaced = after.filter(({ key, features }) =>
+    features.some((feature) => (owners.get(feature) ?? key) !== key),
+  );
+  const moves = displaced.flatMap((mention) => {
     const votes = groupBy(mention.features, (feature) => owners.get(feature));
     const ownVoteCount = votes.get(mention.key)?.length ?? 0;
     return [...votes]
@@ -134,14 +136,18 @@ function findSwapped(before: readonly Mention[], after: readonly Mention[]): str
   const moveKeys = new Set(moves.map(({ mention, owner }) => `${mention.key}>${owner}`));
   return moves
     .filter(({ mention, owner }) => moveKeys.has(`${owner}>${mention.key}`))
-    .map(({ mention }) => mention.text);
+    .map(({ mention }) => mention.range);
 }
 
 /** Two numbers, dates or names do not trade places, as in "3 dead, 12 hurt" and "12 dead, 3 hurt". */
 export function checkSwaps(original: AnalyzedText, rewrite: AnalyzedText): Finding[] {
   const nameKeys = getNameKeys(original);
-  return toFindings("changed", [
+  const swapped = [
     ...findSwapped(getValueMentions(original), getValueMentions(rewrite)),
     ...findSwapped(getNameMentions(original, nameKeys), getNameMentions(rewrite, nameKeys)),
-  ]);
+  ];
+  return toFindings(
+    "changed",
+    swapped.map((range) => getSourceText(rewrite, range)),
+  );
 }
