@@ -1,0 +1,110 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from "@react-navigation/native";
+import { parseMutedWords } from "@softspoken/domain";
+import { useState, type ReactNode } from "react";
+import { Keyboard, View } from "react-native";
+import { Button } from "../../components/ui/Button";
+import { ModalSheet } from "../../components/ui/ModalSheet";
+import { TextField } from "../../components/ui/TextField";
+import { showToast } from "../../components/ui/Toast";
+import { MutedWordList } from "./MutedWordList";
+import { PreferenceEditor } from "./PreferenceEditor";
+import { SheetHeading } from "./SheetHeading";
+import { useSaveSettings, useSetting } from "./useSettings";
+
+export function MutedWordsScreen(): ReactNode {
+  const navigation = useNavigation();
+  const mutedWords = useSetting("mutedWords");
+  const saveSettings = useSaveSettings();
+  const [input, setInput] = useState("");
+  const [error, setError] = useState<string | null>(null);
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const newWords = parseMutedWords(input).filter((word) => !mutedWords.includes(word));
+
+  usePreventRemove(newWords.length > 0, ({ data }) => {
+    Keyboard.dismiss();
+    setBlockedAction(data.action);
+  });
+
+  function saveWords(words: string[]): Promise<boolean> {
+    return saveSettings((current) => ({
+      mutedWords: [...new Set([...words, ...current.mutedWords])],
+    }));
+  }
+
+  async function submitInput(): Promise<void> {
+    if (newWords.length === 0) {
+      const hasWords = parseMutedWords(input).length > 0;
+      setError(hasWords ? "That’s already muted." : "Type a word or a phrase to mute.");
+    } else if (await saveWords(newWords)) {
+      // Keeps anything that was typed during the save.
+      setInput((current) => (current === input ? "" : current));
+    }
+  }
+
+  async function removeWord(word: string): Promise<void> {
+    const isSaved = await saveSettings((current) => ({
+      mutedWords: current.mutedWords.filter((mutedWord) => mutedWord !== word),
+    }));
+    if (isSaved)
+      showToast(`Unmuted “${word}”.`, { label: "Undo", onPress: () => void saveWords([word]) });
+  }
+
+  async function leaveScreen(action: NavigationAction, shouldSave: boolean): Promise<void> {
+    setBlockedAction(null);
+    if (!shouldSave || (await saveWords(newWords))) navigation.dispatch(action);
+  }
+
+  return (
+    <PreferenceEditor
+      title="Muted words"
+      description="Stories that mention these stay out of your feed. Separate several with commas."
+    >
+      <View className="flex-row items-start gap-2">
+        <View className="flex-1">
+          <TextField
+            label="Word or phrase"
+            value={input}
+            error={error}
+            autoCapitalize="none"
+            returnKeyType="done"
+            submitBehavior="submit"
+            onChangeText={(text) => {
+              setInput(text);
+              setError(null);
+            }}
+            onSubmitEditing={() => void submitInput()}
+          />
+        </View>
+        <Button label="Mute" onPress={() => void submitInput()} />
+      </View>
+      <MutedWordList words={mutedWords} onRemove={(word) => void removeWord(word)} />
+      {blockedAction && (
+        <ModalSheet
+          label="Unsaved words"
+          onClose={() => setBlockedAction(null)}
+          footer={
+            <>
+              <Button
+                label="Mute and go back"
+                onPress={() => void leaveScreen(blockedAction, true)}
+              />
+              <Button
+                variant="quiet"
+                label="Discard"
+                onPress={() => void leaveScreen(blockedAction, false)}
+              />
+            </>
+          }
+        >
+          <SheetHeading
+            icon="eye-off-outline"
+            accent="accentPurple"
+            title="Mute this before you go?"
+          >
+            You typed “{newWords.join(", ")}” but haven’t muted it yet.
+          </SheetHeading>
+        </ModalSheet>
+      )}
+    </PreferenceEditor>
+  );
+}
