@@ -27,3 +27,4 @@ export * from "./support/helplines";
 export * from "./support/mentionsSelfHarm";
 export * from "./regionSearch";
 export * from "./typedCode";
+export * from "./patterns";

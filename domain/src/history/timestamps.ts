@@ -23,3 +23,18 @@ export function sortNewestFirst<Item extends Timestamp>(records: readonly Item[]
     (a, b) => Number(a.createdAt < b.createdAt) - Number(a.createdAt > b.createdAt),
   );
 }
+
+/** Groups `records` by the day that `getDay` returns, keeping their order. */
+export function groupRecords<Item extends Timestamp>(
+  records: readonly Item[],
+  getDay: (record: Item) => string,
+): Map<string, Item[]> {
+  const groups = new Map<string, Item[]>();
+  for (const record of records) {
+    const day = getDay(record);
+    const group = groups.get(day);
+    if (group) group.push(record);
+    else groups.set(day, [record]);
+  }
+  return groups;
+}

@@ -1,4 +1,4 @@
-import { sortNewestFirst, type HistoryRecord } from "@softspoken/domain";
+import { groupRecords, sortNewestFirst, type HistoryRecord } from "@softspoken/domain";
 import { z } from "zod";
 import type { ReaderStorage } from "../../storage/readerStorage";
 
@@ -29,12 +29,7 @@ function getPartition(createdAt: string): string {
 function groupByPartition<Item extends HistoryRecord>(
   records: readonly Item[],
 ): [string, Item[]][] {
-  const groups = new Map<string, Item[]>();
-  for (const record of sortNewestFirst(records)) {
-    const partition = getPartition(record.createdAt);
-    groups.set(partition, [...(groups.get(partition) ?? []), record]);
-  }
-  return [...groups];
+  return [...groupRecords(sortNewestFirst(records), ({ createdAt }) => getPartition(createdAt))];
 }
 
 /** Returns the `records` whose id is not among those of `excluded`. */
