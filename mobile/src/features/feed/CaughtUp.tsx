@@ -35,10 +35,10 @@ export function CaughtUp({ deferredCount, mutedCount, scrollToTop }: CaughtUpPro
       <Text role="heading" variant="headline" className="text-center">
         You’re caught up
       </Text>
-      <Text variant="small" color="textMuted" className="text-center">
+      <Text variant="small" color="textMuted" className="max-w-64 text-center">
         {deferredCount > 0
           ? describeDeferredStories(deferredCount)
-          : "That’s all for now. This is a good place to stop."}
+          : "This is a good place to stop."}
       </Text>
       {isOnline && (
         <Button

@@ -49,7 +49,7 @@ export function EmotionalLabel({ label, variant }: EmotionalLabelProps): ReactNo
       {bars.map(({ name, shortName, value, ratio }) => (
         <View key={name} className="grow gap-1.5">
           <View
-            className={`flex-row justify-between gap-2 ${variant === "compact" ? "min-w-14" : ""}`}
+            className={`flex-row justify-between gap-2 ${variant === "compact" ? "min-w-12" : ""}`}
           >
             <Text variant="caption" color="textMuted">
               {variant === "compact" ? shortName : name}

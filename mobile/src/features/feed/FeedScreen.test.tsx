@@ -169,7 +169,7 @@ describe("weather", () => {
   it("disappears once it is over 3 hours old while offline", async () => {
     const phone = await openLoadedFeed({ regionCode: "GB-LDS" });
     act(() => phone.setOnline(false));
-    await screen.findByText("9° Partly cloudy · Leeds");
+    await screen.findByLabelText("Weather: 9° Partly cloudy, Leeds");
 
     resumeAfter(phone, 181);
 

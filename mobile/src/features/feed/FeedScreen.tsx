@@ -44,7 +44,7 @@ export function FeedScreen(): ReactNode {
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     lockStoryOrder();
-    setAreTabsPinned(nativeEvent.contentOffset.y > headerHeight.current);
+    setAreTabsPinned(nativeEvent.contentOffset.y >= Math.floor(headerHeight.current));
   }
 
   function selectPinnedTab(selectedTab: FeedTab): void {
@@ -116,7 +116,7 @@ export function FeedScreen(): ReactNode {
         />
         {/* FlashList's sticky header would leave two copies of the tabs for a screen reader. */}
         {areTabsPinned && (
-          <View className="absolute inset-x-0 top-0">
+          <View className="absolute inset-x-0 top-0 border-b border-border">
             <FeedTabs tab={tab} onChange={selectPinnedTab} />
           </View>
         )}

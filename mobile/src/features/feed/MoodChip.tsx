@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
+import { View } from "react-native";
 import { MoodGlyph } from "../../components/brand/MoodGlyph";
 import { Icon } from "../../components/ui/Icon";
 import { Text } from "../../components/ui/Text";
@@ -19,7 +20,9 @@ export function MoodChip(): ReactNode {
       onPress={() => router.navigate("/check-in")}
       className="min-h-11 max-w-full flex-row items-center gap-1.5 rounded-card bg-surface px-3 py-2"
     >
-      <MoodGlyph preset={mood?.preset ?? null} width={28} />
+      <View>
+        <MoodGlyph preset={mood?.preset ?? null} width={28} />
+      </View>
       <Text variant="smallStrong" color={accent} numberOfLines={mood ? 1 : 2} className="shrink">
         {mood?.name ?? NO_MOOD_TEXT}
       </Text>

@@ -53,13 +53,13 @@ export const StoryCard = memo(function StoryCard({
         )}
       </Touchable>
       <CardRewriteNote article={article} />
-      <View className="flex-row items-center gap-4">
+      <View className="flex-row items-center gap-3">
         {/* Extends the card's tap area. Screen readers get the link above and the label itself. */}
         <Pressable
           accessible={false}
           tabIndex={-1}
           onPress={openArticle}
-          className="min-h-11 flex-1 justify-center"
+          className="min-h-11 flex-1 justify-center py-2"
         >
           <EmotionalLabel label={article.label} variant="compact" />
         </Pressable>

@@ -18,7 +18,7 @@ export function WeatherAttribution(): ReactNode {
       role="link"
       label={ATTRIBUTION_TEXT}
       onPress={openAttribution}
-      className="min-h-11 self-start px-1 pb-5 pt-2"
+      className="min-h-11 self-end px-3 pb-5 pt-2"
     >
       <Text variant="caption" className="opacity-80">
         {ATTRIBUTION_TEXT}

@@ -26,26 +26,29 @@ const NIGHT_ICONS: typeof DAY_ICONS = {
 export function WeatherChip({ weather, now }: { weather: Weather; now: Date }): ReactNode {
   const { temperatureUnit } = useSession().services.device.getLocale();
   const temperature = formatTemperature(weather.tempC, temperatureUnit);
-  const parts = [
-    weather.category === "unknown" ? temperature : `${temperature} ${weather.condition}`,
-    findRegion(weather.regionCode)?.mainCity,
-    isWeatherOutdated(weather, now) && describeAge(weather.fetchedAt, now),
-  ].filter(Boolean);
+  const summary =
+    weather.category === "unknown" ? temperature : `${temperature} ${weather.condition}`;
+  const city = findRegion(weather.regionCode)?.mainCity ?? "";
+  const caption = isWeatherOutdated(weather, now)
+    ? `${city}, ${describeAge(weather.fetchedAt, now)}`
+    : city;
+  const icons = weather.isDay ? DAY_ICONS : NIGHT_ICONS;
   return (
     <View
       accessible
       role="img"
-      aria-label={`Weather: ${parts.join(", ")}`}
-      className="min-h-11 max-w-full flex-row items-center gap-1.5 rounded-card bg-surface px-3 py-2"
+      aria-label={`Weather: ${summary}, ${caption}`}
+      className="min-h-11 grow basis-44 flex-row items-center gap-2 rounded-card bg-surface py-0.5 pl-3 pr-3.5"
     >
-      <Icon
-        name={(weather.isDay ? DAY_ICONS : NIGHT_ICONS)[weather.category]}
-        size={18}
-        color="accentAmber"
-      />
-      <Text variant="smallMedium" className="shrink">
-        {parts.join(" · ")}
-      </Text>
+      <Icon name={icons[weather.category]} size={18} color="accentAmber" />
+      <View className="flex-1 flex-row flex-wrap items-baseline justify-between gap-x-2">
+        <Text variant="smallMedium" className="shrink">
+          {summary}
+        </Text>
+        <Text variant="caption" color="textMuted" className="shrink">
+          {caption}
+        </Text>
+      </View>
     </View>
   );
 }
