@@ -14,7 +14,7 @@ function describeOrigin({ source, bodyText, summary }: Article, isRewritten: boo
       : `Reporting by ${source}.`;
   }
   const availablePart = summary === "" ? "the headline" : "a summary";
-  const notice = `${source} shares only ${availablePart} of this story.`;
+  const notice = `We have only ${availablePart} of this story from ${source}.`;
   return isRewritten ? `${notice} AI rewrote it.` : notice;
 }
 

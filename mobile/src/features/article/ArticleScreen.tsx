@@ -2,7 +2,6 @@ import type { Article } from "@softspoken/domain";
 import { router, useLocalSearchParams } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { ScrollView, View } from "react-native";
-import { Button } from "../../components/ui/Button";
 import { EmptyState } from "../../components/ui/EmptyState";
 import { Screen } from "../../components/ui/Screen";
 import { SegmentedControl } from "../../components/ui/SegmentedControl";
@@ -10,11 +9,10 @@ import { TopBar } from "../../components/ui/TopBar";
 import { EmotionalLabel } from "../feed/EmotionalLabel";
 import { StoryMeta } from "../feed/StoryMeta";
 import { useArticle } from "../feed/useArticle";
-import { ListenButton } from "../player/ListenButton";
-import { MiniPlayer } from "../player/MiniPlayer";
 import { useSelectVersion } from "../rewrite/useSelectVersion";
 import { useStoryVersion } from "../rewrite/useStoryVersion";
 import { ArticleBody } from "./ArticleBody";
+import { ArticleFooter } from "./ArticleFooter";
 import { ArticleHeadline } from "./ArticleHeadline";
 import { describeLength, getVisibleText } from "./articleText";
 import { ArticleTopBar } from "./ArticleTopBar";
@@ -48,13 +46,12 @@ function ArticleReader({ article }: { article: Article }): ReactNode {
   useArticleOpening(article, state);
 
   const { version, isRewrittenSelected, disabledReason } = state;
-  const visibleText = getVisibleText(article, version);
   return (
     <Screen isScrollable={false} header={<ArticleTopBar article={article} />}>
       <ScrollView contentContainerClassName="px-gutter pb-8 pt-2">
         <View className="gap-2 pb-4">
           <StoryMeta article={article} suffix={describeLength(article)} />
-          <ArticleHeadline title={visibleText.title} version={version} />
+          <ArticleHeadline title={getVisibleText(article, version).title} version={version} />
         </View>
         <View className="gap-3">
           <EmotionalLabel label={article.label} variant="full" />
@@ -71,27 +68,7 @@ function ArticleReader({ article }: { article: Article }): ReactNode {
         <VersionNotice article={article} state={state} onSelectRewritten={selectRewritten} />
         <ArticleBody article={article} version={version} />
       </ScrollView>
-      <View className="border-t border-border pb-3 pt-1">
-        <MiniPlayer />
-        <View className="flex-row gap-2.5 px-gutter pt-2">
-          <ListenButton
-            source={{ article, ...visibleText, isRewritten: version.status === "rewritten" }}
-            isDisabled={version.status === "generating"}
-          />
-          <Button
-            variant="secondary"
-            icon="leaf-outline"
-            label="Reflect"
-            onPress={() =>
-              router.navigate({
-                pathname: "/reflect/[articleId]",
-                params: { articleId: article.id },
-              })
-            }
-            className="flex-1"
-          />
-        </View>
-      </View>
+      <ArticleFooter article={article} version={version} />
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { EmptyState } from "../../components/ui/EmptyState";
 import { IconBadge } from "../../components/ui/IconBadge";
+import { IconButton } from "../../components/ui/IconButton";
 import { Sheet } from "../../components/ui/Sheet";
 import { Text } from "../../components/ui/Text";
 import { goBack } from "../../navigation";
@@ -40,6 +41,13 @@ function RewriteDetails({ article }: { article: Article }): ReactNode {
             Checked against the original
           </Text>
         </View>
+        <IconButton
+          label="Close details"
+          icon="close"
+          color="textMuted"
+          onPress={goBack}
+          className="-mr-2 self-start"
+        />
       </View>
       <KeptFacts facts={rewrite.facts} />
       <ChangeList changes={changes} />

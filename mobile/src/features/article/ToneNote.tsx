@@ -26,8 +26,8 @@ export function ToneNote({ articleId, rewrite, mood }: ToneNoteProps): ReactNode
   useAnnouncement(note);
   return (
     <View className="py-1">
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <View className="min-h-11 max-w-full flex-row items-center gap-2 py-1.5">
+      <View className="flex-row flex-wrap items-start justify-between gap-x-3">
+        <View className="max-w-full flex-row items-center gap-2 pt-3">
           <MoodGlyph preset={mood.preset} width={26} />
           <Text variant="small" color="textMuted" className="shrink">
             {note}

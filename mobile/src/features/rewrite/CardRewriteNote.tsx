@@ -32,7 +32,6 @@ function LimitNote(): ReactNode {
   return <Note icon={icon} color="accentAmber" text={`${title}. ${useRewriteResetText()}`} />;
 }
 
-/** It holds no control, so it may be placed inside the card's link. */
 export function CardRewriteNote({ article }: { article: Article }): ReactNode {
   const { version } = useStoryVersion(article);
   switch (version.status) {
@@ -50,10 +49,9 @@ export function CardRewriteNote({ article }: { article: Article }): ReactNode {
     case "failed": {
       if (version.failure === "limit") return <LimitNote />;
       const { icon, title, isRetryable } = FAILURE_NOTICES[version.failure];
-      const text = isRetryable ? `${title} · Tap C to try again` : title;
-      return (
-        <Note icon={icon} color="accentAmber" text={version.failure === "busy" ? title : text} />
-      );
+      const shouldSuggestRetry = isRetryable && version.failure !== "busy";
+      const text = shouldSuggestRetry ? `${title}. Tap C to try again.` : title;
+      return <Note icon={icon} color="accentAmber" text={text} />;
     }
   }
 }
