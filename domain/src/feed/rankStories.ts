@@ -1,6 +1,6 @@
 import type { Article } from "../article";
 import type { MoodPreset } from "../mood";
-import { interleaveLists, interleavePublishers, sortNewestFirst } from "./storyOrder";
+import { interleaveLists, interleavePublishers, sortStoriesNewestFirst } from "./storyOrder";
 
 const MAX_STORY_COUNT = 60;
 const MIN_HEAVY_STORY_INTENSITY = 8;
@@ -25,7 +25,7 @@ export function isDeferringHeavyStories({ preset, intensity }: RankingMood): boo
 
 /** Selects at most 60 stories and orders them newest first. `mood` is null before a check-in. */
 export function rankStories(articles: readonly Article[], mood: RankingMood | null): RankedStories {
-  const stories = sortNewestFirst(selectEqualShares(articles));
+  const stories = sortStoriesNewestFirst(selectEqualShares(articles));
   const isDeferring = mood !== null && isDeferringHeavyStories(mood);
   const isDeferred = ({ label }: Article): boolean =>
     isDeferring && label.intensity >= MIN_HEAVY_STORY_INTENSITY;

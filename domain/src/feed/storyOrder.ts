@@ -4,7 +4,7 @@ interface Story {
 }
 
 /** The sort is stable, so stories with equal dates keep their order. */
-export function sortNewestFirst<Item extends Story>(stories: readonly Item[]): Item[] {
+export function sortStoriesNewestFirst<Item extends Story>(stories: readonly Item[]): Item[] {
   return [...stories].sort((a, b) => Date.parse(b.publishedAt) - Date.parse(a.publishedAt));
 }
 
@@ -18,7 +18,7 @@ export function interleaveLists<Item>(lists: Item[][]): Item[] {
 
 /** Orders stories so that any prefix holds each publisher's newest in equal shares. */
 export function interleavePublishers<Item extends Story>(stories: readonly Item[]): Item[] {
-  const sortedStories = sortNewestFirst(stories);
+  const sortedStories = sortStoriesNewestFirst(stories);
   const publishers = [...new Set(sortedStories.map((story) => story.source))];
   return interleaveLists(
     publishers.map((publisher) => sortedStories.filter((story) => story.source === publisher)),
