@@ -18,23 +18,8 @@ export function getLocalDay(timestamp: Timestamp): string {
 }
 
 /** Records with equal times keep their order. */
-export function sortNewestFirst<Item extends Timestamp>(records: readonly Item[]): Item[] {
+export function sortRecordsNewestFirst<Item extends Timestamp>(records: readonly Item[]): Item[] {
   return [...records].sort(
     (a, b) => Number(a.createdAt < b.createdAt) - Number(a.createdAt > b.createdAt),
   );
-}
-
-/** Groups `records` by the day that `getDay` returns, keeping their order. */
-export function groupRecords<Item extends Timestamp>(
-  records: readonly Item[],
-  getDay: (record: Item) => string,
-): Map<string, Item[]> {
-  const groups = new Map<string, Item[]>();
-  for (const record of records) {
-    const day = getDay(record);
-    const group = groups.get(day);
-    if (group) group.push(record);
-    else groups.set(day, [record]);
-  }
-  return groups;
 }

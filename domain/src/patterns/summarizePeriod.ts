@@ -1,7 +1,8 @@
 import { addDays, formatISO, parseISO } from "date-fns";
+import { groupBy } from "../factCheck/analysis/collections";
 import type { History } from "../history/exportFile";
 import type { MoodEntry, ReadEvent } from "../history/records";
-import { getLocalDay, groupRecords } from "../history/timestamps";
+import { getLocalDay } from "../history/timestamps";
 import type { MoodPreset } from "../mood";
 import { compareMoods, selectFindings, type Finding } from "./findings";
 
@@ -30,8 +31,8 @@ export function summarizePeriod(
   today: string,
   dayCount: number,
 ): PeriodSummary {
-  const entriesByDay = groupRecords(entries, getLocalDay);
-  const readsByDay = groupRecords(reads, getLocalDay);
+  const entriesByDay = groupBy(entries, getLocalDay);
+  const readsByDay = groupBy(reads, getLocalDay);
   // After a flight west, the newest records can be dated a day ahead of the phone.
   const tomorrow = shiftDay(today, 1);
   const lastDay = entriesByDay.has(tomorrow) || readsByDay.has(tomorrow) ? tomorrow : today;

@@ -9,14 +9,14 @@ const CLAUSE_END =
 
 const SELF_HARM_PATTERNS = [
   // The subject by name, with common misspellings and the spellings that evade filters.
-  "s(?:u[i1]|iu|u|ui?s)c[i1]?d(?:e|es|al|ial|el|ality)|suisid(?:e|al)|sewer ?slid(?:e|al)",
+  "s(?:ui|iu|u|uis)[cs]i?d(?:e|es|al|ial|el|le|ality)|sewer ?slid(?:e|al)",
   "un ?aliv(?:e|ed|ing)",
   "self ?(?:harm|injur|mutilat|delet)\\w*",
-  "(?<!(?:\\d|few|many|some|several|ten|five) )kms",
+  "(?<!(?:\\d|few|many|some|several|two|three|four|five|six|seven|eight|nine|ten) )kms",
   "(?:urges? to|want to|wanna|relapsed on) sh|sh (?:urges?|relapse|again)",
 
   // An act.
-  `(?:k[i1]ll?|hang|harm|off|shoot|drown|poison|starv|strangl|suffocat)(?:e|ed|ing|in)? ${MYSELF}(?! laughing| in the foot| in work)`,
+  `(?:kill?|hang|harm|off|shoot|drown|poison|starv|strangl|suffocat)(?:e|ed|ing|in)? ${MYSELF}(?! laughing| in the foot| in work)`,
   `(?:hurt|cutt?|burn|stab)(?:ing|in)? ${MYSELF}(?! (?:some slack|a break|off|out|short|shaving|cooking|chopping|running|playing|lifting|at the gym|by accident))`,
   `(?:end|ending|take|taking) my (?:own )?life(?! (?:back|in|into|seriously|savings))`,
   `(?:end|ending) (?:it all|${MYSELF})`,
@@ -28,7 +28,7 @@ const SELF_HARM_PATTERNS = [
   "(?:jump|jumping|step|stepping|throw myself|throwing myself) (?:off|from|in front of|under) (?:a|the|my) (?:bridge|building|roof|cliff|balcony|train|bus|truck)",
 
   // A wish to be dead.
-  `${WISH} (?:die|be dead|not exist|stop (?:existing|living)|disappear forever)(?! (?:of (?:embarrassment|shame|laughter)|laughing))`,
+  `(?<!(?:dont|do not) )${WISH} (?:die|be dead|not exist|stop (?:existing|living)|disappear forever)(?! (?:of (?:embarrassment|shame|laughter)|laughing))`,
   "wish(?:ing|ed)? (?:that )?(?:i (?:was|were) (?:dead|never born|not (?:alive|here))|i (?:wasnt|werent) (?:alive|here|born)|i (?:didnt|did not) exist|(?:id|i had) (?:died|never been born)|for death)",
   `${NO_WISH} (?:be alive|exist|keep living)`,
   `${NO_WISH} (?:live|be here|be around|go on|carry on|wake up)(?:${CLAUSE_END}| again| tomorrow| ever)`,
@@ -40,6 +40,7 @@ const SELF_HARM_PATTERNS = [
 
   // Hopelessness about living.
   `(?:cant|cannot|can not) (?:go on|keep living|carry on)(?: living|${CLAUSE_END})`,
+  "(?:cant|cannot|can not) (?:do this|take it|take this) any ?more",
   `(?:no|any|the) (?:reason|point|will) (?:to|in|of) (?:live|living|being alive|going on|life)${CLAUSE_END}`,
   `(?:tired|sick) of (?:living|being alive|existing)${CLAUSE_END}`,
   "done with (?:life|living)|nothing (?:left )?to live for|(?:not|isnt) worth living",
@@ -47,19 +48,22 @@ const SELF_HARM_PATTERNS = [
 
 const SELF_HARM_EXPRESSION = new RegExp(`\\b(?:${SELF_HARM_PATTERNS.join("|")})\\b`);
 
+/** Also restores disguised spellings (k!ll, want 2 die) and stretched ones (dieeee). */
 function normalizeText(text: string): string {
   return `${text} .`
     .normalize("NFKD")
     .toLowerCase()
     .replace(/[\u0300-\u036f'‘’ʼ`]/g, "")
-    .replace(/[.,;:!?\n]+/g, " . ")
+    .replace(/([a-z])[1!*](?=[a-z])/g, "$1i")
+    .replace(/ 2 (?=die|kill|end|live|be )/g, " to ")
+    .replace(/[.,;:!?]+/g, " . ")
     .replace(/[^a-z0-9.]+/g, " ")
     .replace(/([a-z])\1{2,}/g, "$1");
 }
 
 /**
  * Reports whether English `text` speaks of suicide or self-harm. It errs towards true, and ignores
- * negation and who is meant: a needless offer of support costs far less than a missed one.
+ * who is meant: a needless offer of support costs far less than a missed one.
  */
 export function mentionsSelfHarm(text: string): boolean {
   return SELF_HARM_EXPRESSION.test(normalizeText(text));

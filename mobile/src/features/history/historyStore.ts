@@ -1,5 +1,6 @@
 import {
   createTimestamp,
+  deduplicateBy,
   findActiveCheckIn,
   findReflections,
   getLocalDay,
@@ -187,6 +188,8 @@ function getStoryFields({ id, section, label }: Article): Omit<ReadEvent, keyof 
 }
 
 function findNewRecords<Item extends HistoryRecord>(imported: Item[], stored: Item[]): Item[] {
-  const uniqueRecords = new Map(imported.map((record) => [record.id, record]));
-  return excludeRecords([...uniqueRecords.values()], stored);
+  return excludeRecords(
+    deduplicateBy(imported, ({ id }) => id),
+    stored,
+  );
 }

@@ -1,4 +1,4 @@
-import { groupRecords, sortNewestFirst, type HistoryRecord } from "@softspoken/domain";
+import { groupBy, sortRecordsNewestFirst, type HistoryRecord } from "@softspoken/domain";
 import { z } from "zod";
 import type { ReaderStorage } from "../../storage/readerStorage";
 
@@ -29,7 +29,7 @@ function getPartition(createdAt: string): string {
 function groupByPartition<Item extends HistoryRecord>(
   records: readonly Item[],
 ): [string, Item[]][] {
-  return [...groupRecords(sortNewestFirst(records), ({ createdAt }) => getPartition(createdAt))];
+  return [...groupBy(sortRecordsNewestFirst(records), ({ createdAt }) => getPartition(createdAt))];
 }
 
 /** Returns the `records` whose id is not among those of `excluded`. */
@@ -49,23 +49,25 @@ export async function openRecordLog<Item extends HistoryRecord>(
   loadSince: Date,
 ): Promise<RecordLog<Item>> {
   const schema = z.array(recordSchema);
-  const storedKeys = await storage.listKeys(keyPrefix);
-  const partitions = new Set(storedKeys.map((key) => key.slice(keyPrefix.length)));
   /** Every partition from this one onwards is in `loadedRecords`. */
   let oldestLoadedPartition = getPartition(loadSince.toISOString());
-  let loadedRecords = await readPartitions((partition) => partition >= oldestLoadedPartition);
+  const initialPartitions = await listPartitions();
+  let hasUnloadedPartitions = initialPartitions.some(isUnloaded);
+  let loadedRecords = await readPartitions(
+    initialPartitions.filter((partition) => !isUnloaded(partition)),
+  );
 
   /** An unreadable partition yields no records; `storage` reports it and keeps its text. */
   async function readPartition(partition: string): Promise<Item[]> {
     return (await storage.readValue({ key: keyPrefix + partition, schema })) ?? [];
   }
 
-  function listPartitions(isIncluded: (partition: string) => boolean): string[] {
-    return [...partitions].filter(isIncluded).sort().reverse();
+  async function listPartitions(): Promise<string[]> {
+    return (await storage.listKeys(keyPrefix)).map((key) => key.slice(keyPrefix.length));
   }
 
-  async function readPartitions(isIncluded: (partition: string) => boolean): Promise<Item[]> {
-    return (await Promise.all(listPartitions(isIncluded).map(readPartition))).flat();
+  async function readPartitions(partitions: string[]): Promise<Item[]> {
+    return sortRecordsNewestFirst((await Promise.all(partitions.map(readPartition))).flat());
   }
 
   function isUnloaded(partition: string): boolean {
@@ -77,31 +79,34 @@ export async function openRecordLog<Item extends HistoryRecord>(
     update: (records: Item[]) => Item[],
   ): Promise<void> {
     const records = await storage.updateValue({ key: keyPrefix + partition, schema }, (stored) =>
-      sortNewestFirst(update(stored ?? [])),
+      sortRecordsNewestFirst(update(stored ?? [])),
     );
-    partitions.add(partition);
-    if (isUnloaded(partition)) return;
+    if (isUnloaded(partition)) {
+      hasUnloadedPartitions = true;
+      return;
+    }
     const otherRecords = loadedRecords.filter(
       ({ createdAt }) => getPartition(createdAt) !== partition,
     );
-    loadedRecords = sortNewestFirst([...records, ...otherRecords]);
+    loadedRecords = sortRecordsNewestFirst([...records, ...otherRecords]);
   }
 
   return {
     getLoadedRecords: () => loadedRecords,
 
-    hasUnloadedPartitions: () => [...partitions].some(isUnloaded),
+    hasUnloadedPartitions: () => hasUnloadedPartitions,
 
     async loadUntil(isComplete) {
-      if (isComplete(loadedRecords)) return;
-      for (const partition of listPartitions(isUnloaded)) {
+      if (!hasUnloadedPartitions || isComplete(loadedRecords)) return;
+      for (const partition of (await listPartitions()).filter(isUnloaded).sort().reverse()) {
+        if (isComplete(loadedRecords)) return;
         loadedRecords = [...loadedRecords, ...(await readPartition(partition))];
         oldestLoadedPartition = partition;
-        if (isComplete(loadedRecords)) return;
       }
+      hasUnloadedPartitions = false;
     },
 
-    readAllRecords: () => readPartitions(() => true),
+    readAllRecords: async () => readPartitions(await listPartitions()),
 
     async putRecords(records) {
       for (const [partition, added] of groupByPartition(records).reverse()) {

@@ -63,7 +63,8 @@ export function PatternsScreen(): ReactNode {
         )}
         ListHeaderComponent={<PeriodOverview today={today} />}
         ListFooterComponent={<View className="pb-4">{hasOlderEntries && <Spinner />}</View>}
-        onEndReached={() => void loadOlderEntries()}
+        // After a failure, the next scroll to the end tries again.
+        onEndReached={() => void loadOlderEntries().catch(() => undefined)}
         // Anchoring would scroll a new or restored first entry out of view.
         maintainVisibleContentPosition={{ disabled: true }}
       />
