@@ -28,7 +28,9 @@ export function ToneNote({ articleId, rewrite, mood }: ToneNoteProps): ReactNode
     <View className="py-1">
       <View className="flex-row flex-wrap items-start justify-between gap-x-3">
         <View className="max-w-full flex-row items-center gap-2 pt-3">
-          <MoodGlyph preset={mood.preset} width={26} />
+          <View className="shrink-0">
+            <MoodGlyph preset={mood.preset} width={26} />
+          </View>
           <Text variant="small" color="textMuted" className="shrink">
             {note}
           </Text>

@@ -1,5 +1,5 @@
 import type { Article } from "@softspoken/domain";
-import { useEffectEvent, useLayoutEffect } from "react";
+import { useLayoutEffect, useRef } from "react";
 import { useIsOnline, useSession } from "../../session/SessionContext";
 import type { StoryVersionState } from "../rewrite/useStoryVersion";
 
@@ -10,17 +10,19 @@ import type { StoryVersionState } from "../rewrite/useStoryVersion";
 export function useArticleOpening(article: Article, state: StoryVersionState): void {
   const { history, rewrites } = useSession();
   const isOnline = useIsOnline();
+  const hasOpened = useRef(false);
 
-  const openArticle = useEffectEvent(() => {
+  // A layout effect runs before the first paint, so the original headline does not flash.
+  useLayoutEffect(() => {
+    if (hasOpened.current) return;
+    hasOpened.current = true;
     void history.getState().recordRead(article);
 
     const { version, mood, prefersRewritten } = state;
+    // An unsafe result is likely to recur, so only a tap retries it.
     const wasUnsafe = version.status === "failed" && version.failure === "unsafe";
     if (mood && prefersRewritten && isOnline && !wasUnsafe) {
       void rewrites.getState().requestRewrite(article, mood.name);
     }
   });
-
-  // A layout effect runs before the first paint, so the original headline does not flash.
-  useLayoutEffect(() => openArticle(), []);
 }

@@ -17,7 +17,7 @@ interface NoteProps {
 
 function Note({ icon, color, text, numberOfLines }: NoteProps): ReactNode {
   return (
-    <View className="flex-row items-center gap-1.5">
+    <View className="flex-row items-center gap-1.5 pb-1">
       <Icon name={icon} size={14} color={color} />
       <Text variant="captionStrong" color={color} numberOfLines={numberOfLines} className="shrink">
         {text}

@@ -15,7 +15,8 @@ import * as cardRewrite from "./useCardRewrite";
 
 async function pressFirstToggle() {
   const [toggle] = await screen.findAllByRole("switch", { name: "Adjust tone" });
-  await act(async () => toggle && fireEvent.press(toggle));
+  if (!toggle) throw new Error("The feed has no card");
+  await act(async () => fireEvent.press(toggle));
 }
 
 async function createPhoneWithRewrite() {

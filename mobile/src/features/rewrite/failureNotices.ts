@@ -15,13 +15,13 @@ export const FAILURE_NOTICES: Record<RewriteFailure, FailureNotice> = {
   unsafe: {
     icon: "shield-outline",
     title: "Couldn’t adjust tone safely",
-    message: "The new wording didn’t pass our check of the facts, so this is the original.",
+    message: "The new wording didn’t pass our check. This is the original.",
     isRetryable: true,
   },
   timeout: {
     icon: "time-outline",
     title: "That took too long",
-    message: "Trying again won’t use an extra rewrite.",
+    message: "An unfinished rewrite doesn’t count towards your limit.",
     isRetryable: true,
   },
   busy: {
@@ -33,7 +33,7 @@ export const FAILURE_NOTICES: Record<RewriteFailure, FailureNotice> = {
   unavailable: {
     icon: "build-outline",
     title: "Rewriting isn’t available just now",
-    message: "Trying again won’t use an extra rewrite.",
+    message: "An unfinished rewrite doesn’t count towards your limit.",
     isRetryable: true,
   },
   unreachable: {

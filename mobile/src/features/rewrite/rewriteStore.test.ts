@@ -161,6 +161,14 @@ describe("a failure", () => {
     expect(session.entitlement.getState().current?.rewritesUsedToday).toBe(5);
   });
 
+  it("at the limit is repeated without a second request", async () => {
+    const { phone, requestRewrite } = await openStore();
+    exhaustRewrites(phone, "free");
+    await requestRewrite(ARTICLE, "Anxious");
+    expect(await requestRewrite(ARTICLE, "Anxious")).toBe("limit");
+    expect(phone.getRequests("rewrite")).toHaveLength(1);
+  });
+
   it("at the limit is cleared by an upgrade", async () => {
     const { phone, session, getState, requestRewrite } = await openStore();
     exhaustRewrites(phone, "free");

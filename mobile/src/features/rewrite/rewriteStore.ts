@@ -65,7 +65,8 @@ export async function createRewriteStore(
       const rewrite = get().rewrites[rewriteId];
       if (rewrite && isRewriteOf(rewrite, source)) return Promise.resolve(null);
       const attempt = get().attempts[rewriteId];
-      if (attempt?.failure === null && isAttemptFor(attempt, source)) return attempt.completion;
+      if (attempt && isAttemptFor(attempt, source) && isReusable(attempt))
+        return attempt.completion;
 
       const completion = runAttempt(article, mood, source);
       setAttempt(rewriteId, { source, failure: null, completion });
@@ -81,6 +82,12 @@ export async function createRewriteStore(
       }
     },
   }));
+
+  /** A refusal at the limit holds until the allowance changes, so repeating it only adds a wait. */
+  function isReusable({ failure }: RewriteAttempt): boolean {
+    if (failure === "limit") return !hasRewritesLeft(entitlement.getState().current);
+    return failure === null;
+  }
 
   function setAttempt(rewriteId: string, attempt: RewriteAttempt | undefined): void {
     store.setState(({ attempts }) => ({ attempts: { ...attempts, [rewriteId]: attempt } }));
