@@ -24,6 +24,9 @@ import { FeedTabs } from "./FeedTabs";
 import { NewStoriesButton } from "./NewStoriesButton";
 import { useFeedContent } from "./useFeedContent";
 
+/** Lets the last row scroll clear of the "Show new stories" button. */
+const LIST_BOTTOM_PADDING = 32;
+
 export function FeedScreen(): ReactNode {
   const { lockStoryOrder, refreshFeed } = useSession().feed.getState();
   const insets = useSafeAreaInsets();
@@ -75,7 +78,11 @@ export function FeedScreen(): ReactNode {
             <FeedRowView row={item} mutedCount={content.mutedCount} scrollToTop={scrollToTop} />
           )}
           maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={{ flexGrow: 1, backgroundColor: colors.background }}
+          contentContainerStyle={{
+            flexGrow: 1,
+            paddingBottom: LIST_BOTTOM_PADDING,
+            backgroundColor: colors.background,
+          }}
           onTouchStart={lockStoryOrder}
           onScroll={handleScroll}
           refreshControl={
