@@ -57,7 +57,8 @@ export function EntryMenu({ entry, today, onClose }: EntryMenuProps): ReactNode 
   );
   const time = describeEntryTime(entry, today, useFormatTime());
   const [isConfirming, setIsConfirming] = useState(false);
-  const warning = `The ${formatCount(reflectionCount, "reflection")} you made after it will be deleted too.`;
+  const reflections = reflectionCount === 1 ? "reflection" : `${reflectionCount} reflections`;
+  const warning = `The ${reflections} you made after it will be deleted too.`;
   const title = isConfirming ? "Delete this check-in?" : ENTRY_NAMES[entry.source];
   useAnnouncement(isConfirming ? `${title} ${warning}` : null);
 
