@@ -2,9 +2,9 @@
 export const COLLECTIONS = {
   /** By HMAC of the email address: the uid. */
   accounts: "accounts",
-  /** By HMAC of the email address: the pending code's HMAC and the failure counters. */
+  /** By HMAC of the email address: the pending code's HMAC and its attempt count. */
   signInCodes: "signInCodes",
-  /** By HMAC of a limit's subject: recent request times. */
+  /** By HMAC of a limit's subject: the times of recent code sends and wrong guesses. */
   rateLimits: "rateLimits",
   /** By uid: the plan, today's counters and reservations. */
   entitlements: "entitlements",

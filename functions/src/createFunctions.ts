@@ -9,7 +9,7 @@ const RUNTIME_OPTIONS: Record<FunctionName, HttpsOptions> = {
   verifyCode: { memory: "256MiB", timeoutSeconds: 30, maxInstances: 5 },
   deleteAccount: { memory: "256MiB", timeoutSeconds: 55, maxInstances: 2 },
   getEntitlement: { memory: "256MiB", timeoutSeconds: 30, maxInstances: 10 },
-  feed: { memory: "1GiB", timeoutSeconds: 55, maxInstances: 10, concurrency: 40 },
+  feed: { memory: "1GiB", timeoutSeconds: 90, maxInstances: 10, concurrency: 40 },
   label: { memory: "256MiB", timeoutSeconds: 30, maxInstances: 2 },
   rewrite: { memory: "512MiB", timeoutSeconds: 55, maxInstances: 20, concurrency: 40 },
   // A narration holds up to 31 MB of audio in memory twice.

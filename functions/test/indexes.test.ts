@@ -22,7 +22,7 @@ describe("firestore.indexes.json", () => {
     expect(new Set(fieldOverrides.filter(({ ttl }) => ttl))).toEqual(new Set(expectedPolicies));
   });
 
-  it.each([COLLECTIONS.accounts, COLLECTIONS.rateLimits, COLLECTIONS.rewrites])(
+  it.each([COLLECTIONS.accounts, COLLECTIONS.rewrites])(
     "indexes ownerUid in %s, which deleteAccount queries",
     (collectionGroup) => {
       expect(fieldOverrides).toContainEqual({

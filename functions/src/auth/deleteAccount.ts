@@ -17,12 +17,17 @@ export async function deleteAccount(
   { uid }: Reader,
 ): Promise<object> {
   const firestore = context.getFirestore();
-  await deleteMatches(queryOwnedDocuments(firestore, COLLECTIONS.rewrites, uid));
-  await deleteMatches(queryOwnedDocuments(firestore, COLLECTIONS.rateLimits, uid));
-  await firestore.collection(COLLECTIONS.entitlements).doc(uid).delete();
+  await deleteUsageDocuments(firestore, uid);
   await deleteEmailDocuments(firestore, uid);
   await deleteAuthUser(context.getAuth(), uid);
+  // A request that ran between the two steps above may have written them again.
+  await deleteUsageDocuments(firestore, uid);
   return {};
+}
+
+async function deleteUsageDocuments(firestore: Firestore, uid: string): Promise<void> {
+  await deleteMatches(queryOwnedDocuments(firestore, COLLECTIONS.rewrites, uid));
+  await firestore.collection(COLLECTIONS.entitlements).doc(uid).delete();
 }
 
 function queryOwnedDocuments(firestore: Firestore, collection: string, uid: string): Query {

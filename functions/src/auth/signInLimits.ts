@@ -7,7 +7,7 @@ interface SignInLimits {
   failures: RateLimit[];
 }
 
-/** No limit has an `ownerUid`: deleting an account must not reset the limits of its address. */
+/** The limits outlive an account, so that deleting it does not reset those of its address. */
 export function getSignInLimits(
   { options: { auth } }: ServerContext,
   email: string,

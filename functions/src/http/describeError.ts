@@ -1,7 +1,10 @@
+import { ConfigError } from "../config";
+
 interface ErrorDescription {
   errorName: string;
   errorCode?: string | number;
   stackFrames?: string[];
+  configProblem?: string;
 }
 
 /** Returns the `code` that Firebase, gRPC, axios, nodemailer and Node set on their errors. */
@@ -16,6 +19,7 @@ export function getErrorCode(error: unknown): string | number | undefined {
  */
 export function describeError(error: unknown): ErrorDescription {
   if (!(error instanceof Error)) return { errorName: typeof error };
+  if (error instanceof ConfigError) return { errorName: error.name, configProblem: error.message };
   return {
     errorName: error.name,
     errorCode: getErrorCode(error),

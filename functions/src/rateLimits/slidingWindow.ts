@@ -12,12 +12,10 @@ import { HttpError } from "../http/HttpError";
 
 /** At most `maxCount` requests in any interval of `windowMs`. */
 export interface RateLimit {
-  /** Identifies the counter, such as ["generation", uid]. Only its HMAC is stored. */
+  /** Identifies the counter, such as ["send", email]. Only its HMAC is stored. */
   subject: string[];
   maxCount: number;
   windowMs: number;
-  /** The reader whose account deletion removes the counter. */
-  ownerUid?: string;
 }
 
 export interface CountedRequest {
@@ -70,7 +68,6 @@ export async function countRequest(
     transaction.set(reference, {
       requests: [...requests, request],
       deleteAt: Timestamp.fromMillis(request.timeMs + limit.windowMs),
-      ...(limit.ownerUid !== undefined && { ownerUid: limit.ownerUid }),
     });
   }
   return request;
