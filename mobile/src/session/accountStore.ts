@@ -65,7 +65,7 @@ export function createAccountStore(services: Services): AccountStore {
     try {
       if (signOutReason === "accountDeleted" || signOutReason === "phoneErased") {
         // A full disk may refuse this marker, and the erase must go ahead regardless.
-        await saveAccount({ ...account, deletion: "erasing" }).catch(() => undefined);
+        await saveAccount({ ...account, deletion: signOutReason }).catch(() => undefined);
         await eraseReaderStorage(storage, uid);
         await services.audioFiles.deleteAllFiles(uid);
       }
@@ -97,11 +97,11 @@ export function createAccountStore(services: Services): AccountStore {
   async function restoreAccount(): Promise<void> {
     account = await readAccount(storage);
     if (account === null || store.getState().session) return;
-    if (account.deletion === "erasing") return endSession("phoneErased");
-    const isDeletionPending = account.deletion === "requested";
+    const { deletion } = account;
+    if (deletion === "accountDeleted" || deletion === "phoneErased") return endSession(deletion);
     const session = await beginSession(account);
     // When the server is unreachable, the request stays pending until the next start.
-    if (isDeletionPending) resolvePendingDeletion(session).catch(() => undefined);
+    if (deletion === "requested") resolvePendingDeletion(session).catch(() => undefined);
   }
 
   async function redeemCode(email: string, code: string): Promise<string> {

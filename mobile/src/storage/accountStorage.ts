@@ -9,9 +9,9 @@ const accountSchema = z.object({
   email: z.string(),
   /**
    * "requested": the server was asked to delete the account and has not answered.
-   * "erasing": the phone's data must be removed, whatever the server says.
+   * "accountDeleted", "phoneErased": that outcome is decided, and the phone's data must be removed.
    */
-  deletion: z.enum(["requested", "erasing"]).nullable(),
+  deletion: z.enum(["requested", "accountDeleted", "phoneErased"]).nullable(),
 });
 
 /** The signed-in account. It lets the app open without waiting for Firebase Auth's network check. */

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useOverflowDivider } from "./useOverflowDivider";
 
 interface ScreenProps {
   /** Stays above the scrolling content. */
@@ -22,6 +23,7 @@ export function Screen({
   children,
 }: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const { dividerClass, scrollProps } = useOverflowDivider();
   return (
     <View
       className="flex-1 bg-background"
@@ -33,13 +35,14 @@ export function Screen({
           <ScrollView
             keyboardShouldPersistTaps="handled"
             contentContainerClassName="grow px-gutter pb-6 pt-2"
+            {...scrollProps}
           >
             {children}
           </ScrollView>
         ) : (
           <View className="flex-1">{children}</View>
         )}
-        {footer && <View className="gap-2 px-gutter pb-4 pt-2">{footer}</View>}
+        {footer && <View className={`gap-2 px-gutter pb-4 pt-2 ${dividerClass}`}>{footer}</View>}
       </KeyboardAvoidingView>
     </View>
   );

@@ -4,6 +4,7 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import tokens from "../../theme/tokens.json";
+import { useOverflowDivider } from "./useOverflowDivider";
 
 const ENTRY_OFFSET = 160;
 const DISMISS_DISTANCE = 80;
@@ -22,6 +23,7 @@ export interface SheetProps {
 /** A bottom sheet that fills a `transparentModal` route. */
 export function Sheet({ label, onClose, footer, children }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const { dividerClass, scrollProps } = useOverflowDivider();
   const offset = useSharedValue(ENTRY_OFFSET);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
@@ -63,11 +65,14 @@ export function Sheet({ label, onClose, footer, children }: SheetProps): ReactNo
             </GestureDetector>
             <ScrollView
               keyboardShouldPersistTaps="handled"
-              contentContainerClassName="px-gutter pb-5"
+              contentContainerClassName="px-gutter pb-3"
+              {...scrollProps}
             >
               {children}
             </ScrollView>
-            {footer && <View className="gap-2 px-gutter pb-4">{footer}</View>}
+            {footer && (
+              <View className={`gap-2 px-gutter pb-4 pt-2 ${dividerClass}`}>{footer}</View>
+            )}
           </View>
         </Animated.View>
       </View>

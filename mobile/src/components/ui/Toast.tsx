@@ -8,7 +8,7 @@ import { useAnnouncement } from "./useAnnouncement";
 
 const VISIBLE_DURATION_MS = 6000;
 /** Clears the tab bar or a screen's footer. */
-const BOTTOM_OFFSET = 84;
+const BOTTOM_OFFSET = 108;
 
 interface ToastAction {
   label: string;

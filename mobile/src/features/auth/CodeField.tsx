@@ -46,6 +46,7 @@ export function CodeField({ code, onChange, isInvalid }: CodeFieldProps): ReactN
         onBlur={() => setIsFocused(false)}
         inputMode="numeric"
         autoComplete="one-time-code"
+        textContentType="oneTimeCode"
         keyboardAppearance={useScheme()}
         selectionColor="transparent"
         className="absolute inset-0 text-transparent opacity-5 outline-none"

@@ -68,16 +68,17 @@ export function WelcomeScreen(): ReactNode {
           bounces={false}
           contentContainerClassName="grow"
         >
-          <View className="grow justify-center px-7 pb-12" style={{ paddingTop: insets.top + 24 }}>
+          <View className="grow" style={{ minHeight: insets.top + 140 }}>
             <Landscape accent="primary" />
-            <View className="flex-row items-center justify-between gap-4">
-              <View className="pb-10">
-                <Logo width={160} />
-              </View>
-              <View className="mt-10 aspect-square w-[104px] shrink rounded-full bg-illustrationAccent" />
+            <View
+              className="absolute inset-x-7 bottom-12 flex-row items-center justify-between"
+              style={{ top: insets.top + 12 }}
+            >
+              <Logo width={160} />
+              <View className="aspect-square h-[40%] max-h-[104px] rounded-full bg-illustrationAccent" />
             </View>
           </View>
-          <View className="gap-2 px-gutter pb-8 pt-6">
+          <View className="gap-2 px-gutter pb-4 pt-5">
             <Text variant="overline" color="primary">
               Softspoken
             </Text>
@@ -85,8 +86,8 @@ export function WelcomeScreen(): ReactNode {
               The news, in a tone you can take today.
             </Text>
             <Text color="textMuted">
-              Tell us how you feel. We soften the wording and check that names, numbers, dates and
-              quotes stay the same.
+              Tell us how you feel. We soften the wording and check the names, numbers, dates and
+              quotes.
             </Text>
           </View>
         </ScrollView>
@@ -111,7 +112,7 @@ export function WelcomeScreen(): ReactNode {
             onPress={submitEmail}
           />
           <Text variant="caption" color="textMuted" className="text-center">
-            No password. Your mood history stays on this phone.
+            No password. Your history stays on this phone.
           </Text>
         </View>
       </KeyboardAvoidingView>

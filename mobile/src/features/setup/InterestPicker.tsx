@@ -44,30 +44,31 @@ export function InterestPicker({ interests, onChange }: InterestPickerProps): Re
   }
 
   return (
-    <View className="flex-row flex-wrap gap-x-2 gap-y-2.5">
+    <View className="-m-1 flex-row flex-wrap">
       {SECTION_IDS.map((sectionId) => {
         const isSelected = interests.includes(sectionId);
         const color = isSelected ? "primary" : "text";
         return (
-          <Touchable
-            key={sectionId}
-            role="checkbox"
-            label={SECTION_NAMES[sectionId]}
-            aria-checked={isSelected}
-            onPress={() => toggleInterest(sectionId)}
-            // The minimum width gives two columns, and one when a large text size needs more room.
-            className={`min-h-14 min-w-[48%] grow flex-row items-center gap-2 rounded-control border px-3 py-2 ${isSelected ? "border-primary bg-primaryMuted" : "border-border bg-surface"}`}
-          >
-            <Icon name={SECTION_ICONS[sectionId]} color={color} />
-            <Text variant="smallStrong" color={color}>
-              {SECTION_NAMES[sectionId]}
-            </Text>
-            {isSelected && (
-              <View className="absolute right-2 top-1.5">
-                <Icon name="checkmark-circle" size={16} color="primary" />
-              </View>
-            )}
-          </Touchable>
+          // The minimum width gives two columns, and one when a large text size needs more room.
+          <View key={sectionId} className="min-w-[50%] grow p-1">
+            <Touchable
+              role="checkbox"
+              label={SECTION_NAMES[sectionId]}
+              aria-checked={isSelected}
+              onPress={() => toggleInterest(sectionId)}
+              className={`min-h-14 flex-row items-center gap-2 rounded-control border pl-3 pr-2 py-2 ${isSelected ? "border-primary bg-primaryMuted" : "border-border bg-surface"}`}
+            >
+              <Icon name={SECTION_ICONS[sectionId]} color={color} />
+              <Text variant="smallStrong" color={color}>
+                {SECTION_NAMES[sectionId]}
+              </Text>
+              {isSelected && (
+                <View className="absolute right-2 top-1.5">
+                  <Icon name="checkmark-circle" size={16} color="primary" />
+                </View>
+              )}
+            </Touchable>
+          </View>
         );
       })}
     </View>
