@@ -19,3 +19,10 @@ export const STAND_IN_ENVIRONMENT: Environment = {
   FEED_USER_AGENT: "Softspoken/1.0 (development)",
   FEED_CATALOG: "sample",
 };
+
+/** Every development request comes from one address, which the production limits would throttle. */
+export const SINGLE_CLIENT_LIMITS = {
+  maxSendsPerClient: 10_000,
+  maxSendsPerEmail: 100,
+  maxSendsPerEmailAndClient: 100,
+};
