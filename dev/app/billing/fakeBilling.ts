@@ -16,6 +16,8 @@ const SHORT_DURATION: Duration = { minutes: 1 };
 
 /** As in a real store, a purchase belongs to the phone's store account and outlives the reader's. */
 const PURCHASE_EXPIRY_KEY = "testStore/expiresAt";
+/** When this key holds "true", the store offers no plans, as in a release without a store. */
+const DISCONNECTED_KEY = "testStore/isDisconnected";
 
 export function createFakeBilling(callAsReader: CallAsReader): Billing {
   const serverBilling = createServerBilling(callAsReader);
@@ -28,7 +30,9 @@ export function createFakeBilling(callAsReader: CallAsReader): Billing {
   return {
     ...serverBilling,
 
-    getPlans: () => Promise.resolve(Object.values(PLANS)),
+    async getPlans() {
+      return (await AsyncStorage.getItem(DISCONNECTED_KEY)) === "true" ? [] : Object.values(PLANS);
+    },
 
     async purchase(planId) {
       const choice = await promptForPurchase(PLANS[planId]);
