@@ -1,5 +1,6 @@
 const path = require("node:path");
 const withAsyncStorageSize = require("./plugins/withAsyncStorageSize");
+const withoutDevClient = require("./plugins/withoutDevClient");
 const { colors } = require("./src/theme/tokens.json");
 const { version } = require("./package.json");
 
@@ -51,6 +52,7 @@ module.exports = ({ projectRoot }) => {
         },
       ],
       [withAsyncStorageSize, { sizeInMegabytes: 200 }],
+      withoutDevClient,
     ],
   };
 };
