@@ -10,7 +10,7 @@ const MIN_SERIOUS_INTENSITY = 4;
 const MAX_SERIOUS_VALENCE = -0.18;
 /** A false "hopeful" harms an anxious reader more than a false "neutral", so both must hold. */
 const HOPEFUL_LIMITS = { minValence: 0.22, maxDistress: 0.26 };
-const UPLIFTING_LIMITS = { minValence: 0.38, maxDistress: 0.15 };
+const UPLIFTING_LIMITS = { minValence: 0.4, maxDistress: 0.15 };
 
 export function computeIntensity({ distress }: EmotionScores): number {
   const fraction = (distress - MIN_DISTRESS) / (MAX_DISTRESS - MIN_DISTRESS);
