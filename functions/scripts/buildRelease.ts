@@ -1,6 +1,6 @@
 import { buildSync } from "esbuild";
 import { execSync } from "node:child_process";
-import { copyFileSync, existsSync, readFileSync, rmSync } from "node:fs";
+import { copyFileSync, cpSync, existsSync, readFileSync, rmSync } from "node:fs";
 import path from "node:path";
 import { parseArgs, parseEnv } from "node:util";
 import { validateSettings, type Environment } from "../src/config";
@@ -19,6 +19,12 @@ function buildRelease(settingsFile: string): void {
   buildSync(getBundleOptions(path.join(FUNCTIONS_DIRECTORY, "src/index.ts"), OUTPUT_DIRECTORY));
   writeFunctionsManifest(OUTPUT_DIRECTORY);
   copyFileSync(settingsFile, path.join(OUTPUT_DIRECTORY, ".env"));
+  // The bundle contains the label weights, whose training data requires these notices.
+  cpSync(
+    path.join(FUNCTIONS_DIRECTORY, "src/label/weights"),
+    path.join(OUTPUT_DIRECTORY, "notices"),
+    { recursive: true, filter: (source) => !source.endsWith(".json") },
+  );
 
   // npm prunes the workspace's lockfile to this manifest, which keeps the tested versions.
   for (const fileName of ["package-lock.json", ".npmrc"]) {

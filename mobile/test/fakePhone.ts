@@ -1,5 +1,6 @@
 import { DEFAULT_SETTINGS, settingsSchema, type Settings } from "@softspoken/domain";
 import { createHash, randomUUID } from "node:crypto";
+import { setMaxListeners } from "node:events";
 import { createStore, type StoreApi } from "zustand";
 import { ApiError } from "../src/services/ApiError";
 import { createServerBilling } from "../src/services/serverBilling";
@@ -14,6 +15,9 @@ import { createReaderStorage } from "../src/storage/readerStorage";
 import { createFakeAudioFiles, createFakeAudioPlayer } from "./fakeAudio";
 import { createArticle, createEntitlement } from "./fixtures";
 import { createMemoryStorage } from "./memoryStorage";
+
+// Every store listens to the session's abort signal, which exceeds Node's warning threshold of 10.
+setMaxListeners(50);
 
 export const TEST_ACCOUNT = {
   uid: "uid-of-sam@example.test",
