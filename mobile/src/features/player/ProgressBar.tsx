@@ -5,20 +5,34 @@ import { Slider } from "../../components/ui/Slider";
 import { Text } from "../../components/ui/Text";
 import { useSession } from "../../session/SessionContext";
 import { formatDuration } from "./describeItem";
+import { SKIP_INTERVAL_SEC } from "./playerState";
 
 export function ProgressBar({ durationSec }: { durationSec: number }): ReactNode {
   const { player } = useSession();
   const positionSec = useStore(player, (state) => state.positionSec);
   /** During a drag the slider keeps its start value, so that playback does not move the thumb. */
   const [drag, setDrag] = useState<{ startSec: number; currentSec: number } | null>(null);
-  const { seekTo } = player.getState();
+  const { seekTo, skipBy } = player.getState();
   const elapsedSec = Math.round(drag?.currentSec ?? positionSec);
+  const valueText = `${formatDuration(elapsedSec)} of ${formatDuration(durationSec)}`;
 
+  // A screen reader's swipe never completes a slide, so this view handles it as a skip.
   return (
-    <View>
+    <View
+      accessible
+      role="slider"
+      aria-label="Position"
+      aria-valuetext={valueText}
+      accessibilityActions={[{ name: "increment" }, { name: "decrement" }]}
+      onAccessibilityAction={({ nativeEvent }) =>
+        skipBy(nativeEvent.actionName === "increment" ? SKIP_INTERVAL_SEC : -SKIP_INTERVAL_SEC)
+      }
+    >
       <Slider
+        aria-hidden
+        testID="progress-slider"
         label="Position"
-        valueText={`${formatDuration(elapsedSec)} of ${formatDuration(durationSec)}`}
+        valueText={valueText}
         minimumValue={0}
         maximumValue={durationSec}
         value={drag?.startSec ?? positionSec}
