@@ -49,6 +49,7 @@ test("sign-out and deletion", async ({ page }) => {
   await getButton(page, "Stay signed in").click();
 
   await getButton(page, "Delete all my data").click();
+  await expect(getButton(page, "Delete everything")).toBeEnabled();
   await captureMainScreen(page, "settings-delete-confirming");
   await interceptFunction(page, "deleteAccount", dropConnection);
   await getButton(page, "Delete everything").click();

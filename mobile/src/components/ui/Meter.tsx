@@ -7,13 +7,15 @@ import { useColors } from "../../theme/Theme";
 export function Meter({
   ratio,
   accent = "primary",
+  trackClassName = "bg-border",
 }: {
   ratio: number;
   accent?: Accent;
+  trackClassName?: string;
 }): ReactNode {
   const backgroundColor = useColors()[accent];
   return (
-    <View aria-hidden className="h-[5px] overflow-hidden rounded-full bg-border">
+    <View aria-hidden className={`h-[5px] overflow-hidden rounded-full ${trackClassName}`}>
       <View
         className="h-full rounded-full opacity-90"
         style={{ width: `${Math.min(1, ratio) * 100}%`, backgroundColor }}

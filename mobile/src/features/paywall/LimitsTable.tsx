@@ -55,7 +55,7 @@ export function LimitsTable(): ReactNode {
           aria-label={`${label}: ${free} on Free, ${premium} on Premium`}
           className="flex-row items-center py-3"
         >
-          <Text variant="bodyMedium" maxFontSizeMultiplier={1.6} className="flex-1">
+          <Text variant="bodyMedium" maxFontSizeMultiplier={1.5} className="flex-1">
             {label}
           </Text>
           <Text color="textMuted" className={FREE_COLUMN_CLASS}>

@@ -50,7 +50,7 @@ export function PaywallLayout({
       </View>
       <ScrollView ref={scrollViewRef} bounces={false} contentContainerClassName="pb-4">
         <View className="gap-1 px-gutter pb-16 pt-3">
-          <Landscape accent="accentAmber" sun={{ size: 84, top: 8, right: 20 }} />
+          <Landscape accent="accentAmber" sun={{ size: 88, top: 30, right: 20 }} />
           <Text variant="overline" color="accentAmber">
             Premium
           </Text>

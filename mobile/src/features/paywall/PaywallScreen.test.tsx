@@ -25,7 +25,8 @@ async function createPhoneWithBilling(billing: Partial<Billing> = {}): Promise<F
 }
 
 async function pressButton(name: string): Promise<void> {
-  fireEvent.press(await screen.findByRole("button", { name }));
+  const button = await screen.findByRole("button", { name });
+  await act(async () => fireEvent.press(button));
 }
 
 it.each([
@@ -101,7 +102,8 @@ describe("the interrupted action", () => {
     const phone = await createPhoneWithBilling(billing);
     await renderApp(phone, "/preferences/narrator");
     const setItem = jest.spyOn(phone.storage, "setItem");
-    fireEvent.press(await screen.findByRole("radio", { name: /Fergus/ }));
+    const lockedNarrator = await screen.findByRole("radio", { name: /Fergus/ });
+    await act(async () => fireEvent.press(lockedNarrator));
     return () => setItem.mock.calls.filter(([key]) => key.endsWith("/settings")).length;
   }
 

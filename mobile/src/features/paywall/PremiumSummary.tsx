@@ -23,8 +23,8 @@ export function PremiumSummary({ outcome }: { outcome: TransactionOutcome | null
   const openUrl = useOpenUrl();
   return (
     <PaywallLayout
-      title="You have room to spare"
-      introduction="You’re on Premium. Thank you for supporting Softspoken."
+      title="Room to read and to listen"
+      introduction="Thank you for supporting Softspoken."
       outcome={outcome === "purchased" || outcome === "restored" ? outcome : null}
       footer={<Button label="Done" onPress={goBack} />}
     >
@@ -35,7 +35,7 @@ export function PremiumSummary({ outcome }: { outcome: TransactionOutcome | null
             <Text variant="bodyMedium">Premium plan</Text>
             <Text variant="small" color="textMuted">
               {expiresAt
-                ? `Renews on ${format(expiresAt, "d MMMM yyyy")}, unless cancelled`
+                ? `Renews on ${format(expiresAt, "d MMMM yyyy")}`
                 : "No end date, and nothing to renew"}
             </Text>
           </View>
@@ -45,7 +45,7 @@ export function PremiumSummary({ outcome }: { outcome: TransactionOutcome | null
             icon="storefront-outline"
             accent="accentGray"
             label="Change or cancel"
-            description="Opens your subscriptions in the store"
+            description="In your store’s subscriptions"
             onPress={() => openUrl(STORE_SUBSCRIPTIONS_URL)}
           />
         )}

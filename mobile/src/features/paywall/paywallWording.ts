@@ -27,7 +27,7 @@ export const OUTCOME_BANNERS: Record<TransactionOutcome, BannerProps> = {
     icon: "checkmark-circle-outline",
     accent: "accentGreen",
     title: "Welcome to Premium",
-    message: "Thank you. Your new limits apply straight away.",
+    message: "Your new limits apply straight away.",
   },
   restored: {
     icon: "checkmark-circle-outline",

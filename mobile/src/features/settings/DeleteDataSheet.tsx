@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { Banner } from "../../components/ui/Banner";
 import { Button } from "../../components/ui/Button";
@@ -12,6 +12,9 @@ import { getErrorCode, type ApiErrorCode } from "../../services/ApiError";
 import { useAccountStore } from "../../session/AccountContext";
 import { usePremiumExpiry } from "../paywall/useEntitlement";
 import { SheetHeading } from "./SheetHeading";
+
+/** The confirm button can appear under the row that opened the sheet, where a double tap lands. */
+const CONFIRMATION_DELAY_MS = 700;
 
 const DELETED_ITEMS: { icon: IconName; label: string }[] = [
   { icon: "person-outline", label: "Your account and plan" },
@@ -29,6 +32,12 @@ export function DeleteDataSheet({ onClose }: { onClose: () => void }): ReactNode
   const accountStore = useAccountStore();
   const [pendingAction, setPendingAction] = useState<"delete" | "erase" | null>(null);
   const [errorCode, setErrorCode] = useState<ApiErrorCode | null>(null);
+  const [canConfirm, setCanConfirm] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setCanConfirm(true), CONFIRMATION_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   async function handleDelete(): Promise<void> {
     setPendingAction("delete");
@@ -56,22 +65,24 @@ export function DeleteDataSheet({ onClose }: { onClose: () => void }): ReactNode
       onClose={handleClose}
       footer={
         <>
-          <Button
-            variant="danger"
-            label={pendingAction === "delete" ? "Deleting your data" : deleteLabel}
-            isLoading={pendingAction === "delete"}
-            isDisabled={pendingAction === "erase"}
-            onPress={() => void handleDelete()}
-          />
+          {/* Above the retry, so that a second tap on "Delete everything" cannot land on it. */}
           {errorCode && (
             <Button
               variant="secondary"
+              icon="trash-outline"
               label="Erase this phone’s data only"
               isLoading={pendingAction === "erase"}
               isDisabled={pendingAction === "delete"}
               onPress={handleErase}
             />
           )}
+          <Button
+            variant="danger"
+            label={pendingAction === "delete" ? "Deleting your data" : deleteLabel}
+            isLoading={pendingAction === "delete"}
+            isDisabled={!canConfirm || pendingAction === "erase"}
+            onPress={() => void handleDelete()}
+          />
           <Button
             variant="quiet"
             label={errorCode ? "Not now" : "Keep my data"}

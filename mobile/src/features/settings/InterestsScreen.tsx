@@ -26,7 +26,7 @@ export function InterestsScreen(): ReactNode {
   return (
     <PreferenceEditor
       title="Interests"
-      description="Your feed shows only the sections that you choose."
+      description="Your feed shows only these sections."
       footer={
         <>
           <Text variant="small" color="textMuted" className="text-center">

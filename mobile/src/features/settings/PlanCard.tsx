@@ -19,17 +19,17 @@ export function PlanCard(): ReactNode {
   return (
     <View className={`gap-3.5 rounded-card p-4 ${backgroundClass}`}>
       <View className="flex-row flex-wrap items-center justify-between gap-3">
-        <View className="shrink gap-0.5">
-          <Text role="heading" variant="cardTitle">
+        <View className="grow basis-32 gap-0.5">
+          <Text role="heading" variant="cardTitle" maxFontSizeMultiplier={1.6}>
             {title}
           </Text>
-          <Text variant="caption" color="textMuted">
+          <Text variant="caption" color="textMuted" numberOfLines={1} ellipsizeMode="middle">
             {email}
           </Text>
         </View>
         <Button size="small" label={action} onPress={() => openPaywall("settings")} />
       </View>
-      <View className="flex-row gap-4">
+      <View className="flex-row flex-wrap gap-x-4 gap-y-2.5">
         <UsageMeter kind="rewrite" label="Rewrites today" />
         <UsageMeter kind="narration" label="Narrations" />
       </View>
@@ -46,7 +46,7 @@ function UsageMeter({ kind, label }: { kind: QuotaKind; label: string }): ReactN
     <View
       accessible
       aria-label={`${label}: ${countText ?? "not loaded yet"}`}
-      className="flex-1 justify-between gap-1.5"
+      className="min-w-[46%] max-w-full grow gap-1.5"
     >
       <View className="flex-row flex-wrap justify-between gap-x-2">
         <Text variant="caption" color="textMuted" className="shrink">
@@ -54,7 +54,7 @@ function UsageMeter({ kind, label }: { kind: QuotaKind; label: string }): ReactN
         </Text>
         <Text variant="captionStrong">{countText ?? "–"}</Text>
       </View>
-      <Meter ratio={usage ? usedCount / usage.limit : 0} />
+      <Meter ratio={usage ? usedCount / usage.limit : 0} trackClassName="bg-text/15" />
     </View>
   );
 }

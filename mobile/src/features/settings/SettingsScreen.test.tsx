@@ -1,11 +1,12 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { createSignedInPhone, TEST_ACCOUNT, type FakePhone } from "../../../test/fakePhone";
 import { createDeferred, createEntitlement } from "../../../test/fixtures";
 import { renderApp } from "../../../test/renderApp";
 import { ApiError } from "../../services/ApiError";
 
 async function pressButton(name: string): Promise<void> {
-  fireEvent.press(await screen.findByRole("button", { name }));
+  const button = await screen.findByRole("button", { name, disabled: false });
+  await act(async () => fireEvent.press(button));
 }
 
 function hasReaderData(phone: FakePhone): boolean {
@@ -95,6 +96,16 @@ describe("Delete all my data", () => {
 
     await pressButton("Delete all my data");
     await pressButton("Keep my data");
+
+    expect(phone.getRequests("deleteAccount")).toEqual([]);
+  });
+
+  it("ignores a tap on the confirm button as the sheet opens", async () => {
+    const phone = await createSignedInPhone();
+    await renderApp(phone, "/settings");
+    await pressButton("Delete all my data");
+
+    await act(async () => fireEvent.press(screen.getByText("Delete everything")));
 
     expect(phone.getRequests("deleteAccount")).toEqual([]);
   });
