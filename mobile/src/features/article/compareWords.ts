@@ -1,7 +1,7 @@
 import { collapseWhitespace, type TextChange } from "@softspoken/domain";
 import { diffArrays } from "diff";
 
-export interface WordRun {
+interface WordRun {
   change: "kept" | "removed" | "added";
   text: string;
 }

@@ -19,7 +19,7 @@ import type { EntitlementStore } from "../paywall/entitlementStore";
 export type RewriteFailure =
   "unsafe" | "timeout" | "unavailable" | "busy" | "unreachable" | "tooLong" | "limit";
 
-export type RewriteResult = { rewrite: CheckedRewrite } | { failure: RewriteFailure };
+type RewriteResult = { rewrite: CheckedRewrite } | { failure: RewriteFailure };
 
 const FAILURES_BY_ERROR_CODE: Partial<Record<ApiErrorCode, RewriteFailure>> = {
   quota_exceeded: "limit",
