@@ -18,6 +18,8 @@ interface SegmentedControlProps<Value> {
   segments: readonly Segment<Value>[];
   value: Value;
   onChange: (value: Value) => void;
+  /** For many one-word labels: with large text, segments move to a second row. */
+  canWrap?: boolean;
 }
 
 const SELECTED_CLASSES = { light: "border-border bg-surface", dark: "border-border bg-background" };
@@ -27,19 +29,24 @@ export function SegmentedControl<Value>({
   segments,
   value,
   onChange,
+  canWrap = false,
 }: SegmentedControlProps<Value>): ReactNode {
   const selectedClass = SELECTED_CLASSES[useScheme()];
   return (
     <View
       role="tablist"
       aria-label={label}
-      className="flex-row rounded-control bg-surfaceMuted px-1"
+      className={`flex-row rounded-control bg-surfaceMuted px-1 ${canWrap ? "flex-wrap" : ""}`}
     >
       {segments.map((segment) => {
         const isSelected = segment.value === value;
         const { disabledReason = null } = segment;
         return (
-          <Tooltip key={segment.label} text={disabledReason} className="flex-1">
+          <Tooltip
+            key={segment.label}
+            text={disabledReason}
+            className={canWrap ? "min-w-[52px] grow" : "flex-1"}
+          >
             <Touchable
               role="tab"
               label={segment.label}
