@@ -1,4 +1,5 @@
 import { expect, it } from "vitest";
+import { z } from "zod";
 import { createSignedInPhone, type FakePhone } from "../../../test/fakePhone";
 import { openTestSession } from "../../../test/openTestSession";
 import { MAX_CARD_PREFERENCE_COUNT } from "./cardPreferences";
@@ -27,10 +28,16 @@ it("keeps a choice when the caches are evicted", async () => {
 
 it("drops the oldest choice beyond the limit", async () => {
   const phone = await createSignedInPhone();
-  const { setCardPreference } = (await openStore(phone)).getState();
-  for (let index = 0; index <= MAX_CARD_PREFERENCE_COUNT; index++) {
-    await setCardPreference(`story-${index}`, true);
-  }
+  const fullList = Array.from({ length: MAX_CARD_PREFERENCE_COUNT }, (_, index) => ({
+    articleId: `story-${index}`,
+    showRewritten: true,
+  }));
+  const session = await openTestSession(phone);
+  await session.storage.updateValue(
+    { key: "cardPreferences", schema: z.unknown() },
+    () => fullList,
+  );
+  await session.rewrites.getState().setCardPreference("newest", true);
   const articleIds = Object.keys((await openStore(phone)).getState().cardPreferences);
   expect(articleIds).toHaveLength(MAX_CARD_PREFERENCE_COUNT);
   expect(articleIds).not.toContain("story-0");
