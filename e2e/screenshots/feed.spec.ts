@@ -33,10 +33,18 @@ test("feed with stories", async ({ page, context }) => {
   await captureMainScreen(page, "feed");
 
   await interceptFunction(page, "rewrite", respondWithError("timeout"));
-  await getStoryCards(page).nth(1).getByRole("switch").click();
+  await getStoryCards(page)
+    .filter({ hasText: /^Good news/ })
+    .first()
+    .getByRole("switch")
+    .click();
   await expect(getText(page, /try again/)).toBeVisible();
   await interceptFunction(page, "rewrite", holdRequest);
-  await getStoryCards(page).nth(2).getByRole("switch").click();
+  await getStoryCards(page)
+    .filter({ hasText: /^Science/ })
+    .first()
+    .getByRole("switch")
+    .click();
   await openStory(page);
   await getButton(page, "Back").click();
   await scrollFeed(page, 230);
