@@ -1,4 +1,6 @@
 import {
+  interleaveLists,
+  sortStoriesNewestFirst,
   SECTION_IDS,
   type Article,
   type ArticleSection,
@@ -10,12 +12,7 @@ import type { ServerContext } from "../context";
 import { HttpError } from "../http/HttpError";
 import { loadFeed } from "./loadFeed";
 import type { FeedOptions } from "./options";
-import {
-  interleaveLists,
-  removeDuplicates,
-  sortNewestFirst,
-  takeWithinLimit,
-} from "./selectStories";
+import { removeDuplicates, takeWithinLimit } from "./selectStories";
 
 interface SectionFeed {
   articles: Article[];
@@ -72,5 +69,5 @@ function selectArticles(feeds: SectionFeed[], options: FeedOptions): Article[] {
     removeDuplicates(candidates.filter(({ id, isLocal }) => !isLocal && !localIds.has(id))),
     options.sectionsResponseLimit,
   );
-  return sortNewestFirst([...sectionArticles, ...localArticles]);
+  return sortStoriesNewestFirst([...sectionArticles, ...localArticles]);
 }

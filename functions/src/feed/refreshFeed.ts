@@ -1,3 +1,4 @@
+import { interleavePublishers } from "@softspoken/domain";
 import pLimit from "p-limit";
 import type { FeedSource, WebClient } from "../adapters";
 import type { ServerContext } from "../context";
@@ -7,7 +8,7 @@ import type { CachedFeed, DraftStory } from "./cachedFeed";
 import type { FeedOptions } from "./options";
 import { createPageReader } from "./pageReader";
 import { INITIAL_SOURCE_STATE, refreshSource, type SourceCache } from "./refreshSource";
-import { interleavePublishers, removeDuplicates, takeWithinLimit } from "./selectStories";
+import { removeDuplicates, takeWithinLimit } from "./selectStories";
 
 /** Builds the next cache of one section or region from its sources and the previous cache. */
 export async function refreshFeed(
