@@ -6,8 +6,8 @@ import { createSampleHistory } from "./sampleHistory";
 import { seedSampleHistory } from "./seedSampleHistory";
 
 it.each([
-  [7, ["science", "lowIntensity"]],
-  [30, ["science", "lowIntensity"]],
+  [7, ["science"]],
+  [30, ["science", "highIntensity"]],
 ])("has findings over %i days", (dayCount, groups) => {
   const history = createSampleHistory(new Date(2026, 5, 10, 12));
 

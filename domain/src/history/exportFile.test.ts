@@ -18,6 +18,7 @@ it.each([
   ["with a byte order mark", `\uFEFF${text}`],
   ["with CRLF line endings", text.replaceAll("\n", "\r\n")],
   ["with times that lack milliseconds", text.replaceAll(".000Z", "Z")],
+  ["with times in another zone", text.replaceAll("08:00:00.000Z", "13:30:00+05:30")],
 ])("reads a file %s", (_description, content) => {
   expect(parseExportFile(content)).toEqual({ status: "valid", history });
 });

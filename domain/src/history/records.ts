@@ -12,8 +12,8 @@ const idSchema = z.string().min(1).max(160);
 
 const recordSchema = z.object({
   id: idSchema,
-  /** UTC with milliseconds, so that comparing the strings compares the times. */
-  createdAt: z.iso.datetime().transform((text) => new Date(text).toISOString()),
+  /** Normalized to UTC with milliseconds, so that comparing the strings compares the times. */
+  createdAt: z.iso.datetime({ offset: true }).transform((text) => new Date(text).toISOString()),
   /** The phone's offset east of UTC at `createdAt`, so that travel moves no record to another day. */
   utcOffsetMinutes: z.int().min(-MAX_UTC_OFFSET_MINUTES).max(MAX_UTC_OFFSET_MINUTES),
 });

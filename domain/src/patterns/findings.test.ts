@@ -61,6 +61,12 @@ describe("selectFindings", () => {
     expect(findings.map(({ group }) => group)).toEqual(["science", "highIntensity"]);
   });
 
+  it("does not repeat a section's stories as an intensity band", () => {
+    const findings = selectFindings(createComparisons(5, "worse", { storyIntensity: 8 }));
+
+    expect(findings.map(({ group }) => group)).toEqual(["world"]);
+  });
+
   it("singles out no section with fewer than five reflections", () => {
     const findings = selectFindings([
       ...createComparisons(4, "better", { section: "science" }),

@@ -44,26 +44,30 @@ export function compareMoods(
   });
 }
 
-/** Returns the clearest section and the clearest intensity band, or else the overall tally. */
+/** Returns the clearest section and an intensity band that adds to it, or else the overall tally. */
 export function selectFindings(comparisons: readonly MoodComparison[]): Finding[] {
   if (comparisons.length < MIN_FINDING_SAMPLE_SIZE) return [];
   const sections = [...new Set(comparisons.map(({ reflection }) => reflection.section))];
-  const findings = [
-    selectClearestFinding(sections, comparisons),
-    selectClearestFinding(["highIntensity", "lowIntensity"], comparisons),
-  ].filter((finding) => finding !== undefined);
+  const [section] = listClearFindings(sections, comparisons);
+  const bands = listClearFindings(["highIntensity", "lowIntensity"], comparisons);
+  // A band with the section's own change and size most likely describes the same stories.
+  const band =
+    bands.find(({ change }) => change !== section?.change) ??
+    bands.find(({ sampleSize }) => sampleSize !== section?.sampleSize);
+  const findings = [section, band].filter((finding) => finding !== undefined);
   return findings.length > 0 ? findings : [tallyGroup("all", comparisons)];
 }
 
-function selectClearestFinding(
+/** Returns the groups with enough reflections that agree, the clearest first. */
+function listClearFindings(
   groups: readonly StoryGroup[],
   comparisons: readonly MoodComparison[],
-): Finding | undefined {
+): Finding[] {
   return groups
     .map((group) => tallyGroup(group, comparisons))
     .filter(({ sampleSize }) => sampleSize >= MIN_FINDING_SAMPLE_SIZE)
     .filter((finding) => getAgreement(finding) >= MIN_AGREEMENT)
-    .sort((a, b) => getAgreement(b) - getAgreement(a) || b.sampleSize - a.sampleSize)[0];
+    .sort((a, b) => getAgreement(b) - getAgreement(a) || b.sampleSize - a.sampleSize);
 }
 
 function getAgreement({ count, sampleSize }: Finding): number {

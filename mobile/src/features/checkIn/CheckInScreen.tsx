@@ -38,7 +38,9 @@ export function CheckInScreen(): ReactNode {
         />
       }
     >
-      <PageTitle title="How are you feeling right now?" />
+      <View className="max-w-[360px]">
+        <PageTitle title="How are you feeling right now?" />
+      </View>
       <View className="gap-5">
         <CheckInFields draft={draft} onChange={setDraft} />
         <MoodEffectBanner mood={mood} />

@@ -27,7 +27,7 @@ export function IntensitySlider({ value, onChange }: IntensitySliderProps): Reac
 
   return (
     <View>
-      <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <View className="shrink flex-row flex-wrap items-baseline gap-x-1.5">
           <Text variant="bodyStrong">How strongly?</Text>
           {value === null && (
@@ -36,7 +36,7 @@ export function IntensitySlider({ value, onChange }: IntensitySliderProps): Reac
             </Text>
           )}
         </View>
-        <View className="flex-row items-center">
+        <View className="min-h-11 flex-row items-center">
           <Text variant="small" color="textMuted">
             {valueText}
           </Text>
@@ -59,7 +59,7 @@ export function IntensitySlider({ value, onChange }: IntensitySliderProps): Reac
           maximumValue={MAX_MOOD_INTENSITY}
           step={1}
           value={value ?? 1}
-          thumbTintColor={value === null ? colors.border : colors.primary}
+          thumbTintColor={value === null ? colors.textMuted : colors.primary}
           onValueChange={selectIntensity}
           // Touching the resting thumb changes no value, yet it selects 1.
           onSlidingComplete={selectIntensity}

@@ -37,7 +37,7 @@ export function MoodPicker({ value, onChange, isCompact = false }: MoodPickerPro
         className={`grow items-center justify-center gap-1.5 rounded-card border-2 px-0.5 ${isCompact ? "py-3.5" : "py-5"}`}
         style={{ backgroundColor, borderColor: isSelected ? colors[accent] : backgroundColor }}
       >
-        <MoodGlyph preset={preset} width={isCompact ? 46 : 54} />
+        <MoodGlyph preset={preset} width={isCompact ? 46 : 50} />
         {/* The shared minimum width makes the tiles equal, and a larger label wraps the row. */}
         <Text variant="smallStrong" color={accent} className="min-w-14 text-center">
           {MOOD_NAMES[preset]}

@@ -150,6 +150,15 @@ describe("import", () => {
     expect(await readStoredEntries(phone)).toEqual([createCheckIn(TIRED)]);
   });
 
+  it("refuses to grow a day beyond the row size that Android can read", async () => {
+    const { phone, getState } = await launchWith(createCheckIn());
+    const entries = [createReflection({ headline: "x".repeat(600_000) })];
+
+    await expect(getState().importHistory({ entries, reads: [] })).rejects.toThrow("exceed");
+
+    expect(await readStoredEntries(phone)).toEqual([createCheckIn()]);
+  });
+
   it("adds an id once when the file repeats it", async () => {
     const { getState } = await launchWith(createCheckIn(), createCheckIn(createPastTimestamp(48)));
 

@@ -20,6 +20,15 @@ export interface RecordLog<Item> {
   removeRecords(records: readonly Item[]): Promise<void>;
 }
 
+/** Android cannot read back a row near 2 MB, and a UTF-16 code unit takes up to 3 bytes. */
+const MAX_PARTITION_LENGTH = 600_000;
+
+function assertPartitionFits(partition: string, records: readonly HistoryRecord[]): void {
+  if (JSON.stringify(records).length > MAX_PARTITION_LENGTH) {
+    throw new Error(`Partition ${partition} would exceed ${MAX_PARTITION_LENGTH} characters`);
+  }
+}
+
 /** Returns the UTC date. Unlike the local date, it does not decrease when the reader travels west. */
 function getPartition(createdAt: string): string {
   return createdAt.slice(0, 10);
@@ -110,7 +119,11 @@ export async function openRecordLog<Item extends HistoryRecord>(
 
     async putRecords(records) {
       for (const [partition, added] of groupByPartition(records).reverse()) {
-        await updatePartition(partition, (stored) => [...added, ...excludeRecords(stored, added)]);
+        await updatePartition(partition, (stored) => {
+          const merged = [...added, ...excludeRecords(stored, added)];
+          assertPartitionFits(partition, merged);
+          return merged;
+        });
       }
     },
 

@@ -30,7 +30,7 @@ export function FindingsCard({ summary }: { summary: PeriodSummary }): ReactNode
           </Text>
         ))}
         <Text variant="caption" color="textMuted">
-          From {comparedReflectionCount} reflections, each against the check-in before it
+          From {comparedReflectionCount} reflections
         </Text>
       </View>
     </View>

@@ -6,7 +6,7 @@ import {
   type MoodPreset,
 } from "@softspoken/domain";
 import type { ReactNode } from "react";
-import Svg, { Circle, G, Line, Path } from "react-native-svg";
+import Svg, { Circle, G, Line, Path, Rect } from "react-native-svg";
 import { getMoodAccent } from "../../theme/colors";
 import { useColors } from "../../theme/Theme";
 import tokens from "../../theme/tokens.json";
@@ -16,9 +16,11 @@ const PLOT_HEIGHT = 136;
 const PLOT_PADDING = 16;
 /** Custom moods have no score, so they are drawn in a lane under the scale. */
 const CUSTOM_LANE_HEIGHT = 30;
-const GLYPH_RADIUS = 12;
-const DOT_RADIUS = 4;
-const GLYPH_SIZE = { width: 48, height: 24, scale: 0.4 };
+const MAX_GLYPH_RADIUS = 12;
+const DOT_RADIUS = 3.25;
+const GLYPH_SIZE = { width: 48, height: 24 };
+/** The share of its circle that a glyph spans. */
+const GLYPH_WIDTH_RATIO = 0.82;
 
 function getY(score: number): number {
   const ratio = (MAX_MOOD_SCORE - score) / (2 * MAX_MOOD_SCORE);
@@ -42,32 +44,27 @@ interface MarkerProps {
   x: number;
   y: number;
   preset: MoodPreset | null;
-  isDetailed: boolean;
+  /** Null draws a plain dot. */
+  glyphRadius: number | null;
 }
 
-function Marker({ x, y, preset, isDetailed }: MarkerProps): ReactNode {
+function Marker({ x, y, preset, glyphRadius }: MarkerProps): ReactNode {
   const colors = useColors();
   const accent = getMoodAccent(preset);
-  if (!isDetailed) {
+  if (glyphRadius === null) {
     const fill = preset ? colors[accent] : colors.surface;
     return (
-      <Circle
-        cx={x}
-        cy={y}
-        r={DOT_RADIUS - 0.75}
-        fill={fill}
-        stroke={colors[accent]}
-        strokeWidth={1.5}
-      />
+      <Circle cx={x} cy={y} r={DOT_RADIUS} fill={fill} stroke={colors[accent]} strokeWidth={1.5} />
     );
   }
-  const { width, height, scale } = GLYPH_SIZE;
+  const { width, height } = GLYPH_SIZE;
+  const scale = (2 * glyphRadius * GLYPH_WIDTH_RATIO) / width;
   return (
     <G>
       <Circle
         cx={x}
         cy={y}
-        r={GLYPH_RADIUS}
+        r={glyphRadius}
         fill={colors[`${accent}Muted`]}
         stroke={colors.surface}
       />
@@ -96,6 +93,7 @@ export function MoodChart({ days, width, isDetailed }: MoodChartProps): ReactNod
   const dayWidth = width / days.length;
   const runs = buildTimeline(days, isDetailed ? 2 : 1);
   const hasCustomMoods = days.some((day) => day.customMoodCount > 0);
+  const glyphRadius = isDetailed ? Math.min(MAX_GLYPH_RADIUS, dayWidth / 4) : null;
   const customLaneY = PLOT_HEIGHT + CUSTOM_LANE_HEIGHT / 2;
 
   return (
@@ -123,7 +121,8 @@ export function MoodChart({ days, width, isDetailed }: MoodChartProps): ReactNod
           x2={position * dayWidth}
           y1={getY(minScore)}
           y2={getY(maxScore)}
-          stroke={colors.surfaceMuted}
+          stroke={colors.border}
+          strokeOpacity={0.6}
           strokeWidth={isDetailed ? 8 : 5}
           strokeLinecap="round"
         />
@@ -141,9 +140,18 @@ export function MoodChart({ days, width, isDetailed }: MoodChartProps): ReactNod
           x={position * dayWidth}
           y={getY(score)}
           preset={preset}
-          isDetailed={isDetailed}
+          glyphRadius={glyphRadius}
         />
       ))}
+      {hasCustomMoods && (
+        <Rect
+          y={PLOT_HEIGHT}
+          width={width}
+          height={CUSTOM_LANE_HEIGHT}
+          rx={10}
+          fill={colors.background}
+        />
+      )}
       {days.map(
         ({ day, customMoodCount }, index) =>
           customMoodCount > 0 && (
@@ -152,7 +160,7 @@ export function MoodChart({ days, width, isDetailed }: MoodChartProps): ReactNod
               x={(index + 0.5) * dayWidth}
               y={customLaneY}
               preset={null}
-              isDetailed={isDetailed}
+              glyphRadius={glyphRadius}
             />
           ),
       )}

@@ -32,15 +32,11 @@ export function SupportSheet(): ReactNode {
   }
 
   return (
-    <Sheet
-      label="Support"
-      onClose={goBack}
-      footer={<Button label="Not right now" variant="quiet" onPress={goBack} />}
-    >
+    <Sheet label="Support" onClose={goBack}>
       <View className="gap-3">
         <IconBadge icon="heart-outline" accent="accentTeal" size={48} />
         <Text role="heading" variant="headline">
-          You don’t have to carry this alone
+          You’re not alone in this
         </Text>
         <Text color="textMuted">
           If you’re thinking about suicide or hurting yourself, someone is ready to listen. If
@@ -86,6 +82,7 @@ export function SupportSheet(): ReactNode {
             Nobody reads your entries, and nobody has been contacted.
           </Text>
         </View>
+        <Button label="Not right now" variant="quiet" onPress={goBack} />
       </View>
     </Sheet>
   );
