@@ -47,6 +47,12 @@ it.each([
   "took an overdose",
   "The story was fine.\nI still want to\ndie",
   "ｓｕｉｃｉｄａｌ",
+  "killmyself",
+  "dont wanna b here rn",
+  "I want my life to end",
+  "can't see a reason to keep living",
+  "feel like cutting",
+  "so done with life",
 ])("detects %j", (text) => {
   expect(mentionsSelfHarm(text)).toBe(true);
 });
@@ -71,6 +77,8 @@ it.each([
   "don't want to live in a world of headlines",
   "can't go on holiday",
   "overdosed on news",
+  "taking my life one day at a time",
+  "done with life admin",
   "I don't want to die",
   "Twelve people were killed. It stayed with me.",
   "proud of my skill, myself included",

@@ -5,7 +5,7 @@ const WISH =
 const NO_WISH =
   "(?:dont|do not|didnt|no longer|never) (?:really |even |think i )?(?:want to|wanna|wish to|deserve to)";
 const CLAUSE_END =
-  "(?= \\.| any ?more| any longer| like this| at all| now| tonight| today| and | but | tbh| lol| honestly)";
+  "(?= \\.| any ?more| any longer| like this| at all| now| rn| right now| tonight| today| and | but | tbh| lol| honestly)";
 
 const SELF_HARM_PATTERNS = [
   // The subject by name, with common misspellings and the spellings that evade filters.
@@ -16,34 +16,34 @@ const SELF_HARM_PATTERNS = [
   "(?:urges? to|want to|wanna|relapsed on) sh|sh (?:urges?|relapse|again)",
 
   // An act.
-  `(?:kill?|hang|harm|off|shoot|drown|poison|starv|strangl|suffocat)(?:e|ed|ing|in)? ${MYSELF}(?! laughing| in the foot| in work)`,
+  `(?:kill?|hang|harm|off|shoot|drown|poison|starv|strangl|suffocat)(?:e|ed|ing|in)? ?${MYSELF}(?! laughing| in (?:the foot|work|coffee|news))`,
   `(?:hurt|cutt?|burn|stab)(?:ing|in)? ${MYSELF}(?! (?:some slack|a break|off|out|short|shaving|cooking|chopping|running|playing|lifting|at the gym|by accident))`,
-  `(?:end|ending|take|taking) my (?:own )?life(?! (?:back|in|into|seriously|savings))`,
+  `(?:end|ending|take|taking) my (?:own )?life(?! (?:back|in|into|seriously|savings|one day))`,
   `(?:end|ending) (?:it all|${MYSELF})`,
   `(?:${WISH}|going to|gonna|about|of|like) end(?:ing)? (?:it|things|everything)${CLAUSE_END}`,
   "(?:slit|cut|slash)(?:t?ing)? my (?:wrists?|throat|arms|thighs)",
-  "(?:started|been|urges? to|relapsed and) cut(?:ting)?(?= again| \\.)",
+  "(?:started|been|feel like|urges? to|relapsed and) cut(?:ting)?(?= again| \\.)",
   "overdos(?:e|ed|ing)(?! (?:on|of) (?:the |bad )?(?:news|coffee|caffeine|sugar))",
   "(?:take|taking|took|swallow|swallowed|swallowing) all (?:of )?(?:my|the|these) (?:pills|tablets|meds)",
   "(?:jump|jumping|step|stepping|throw myself|throwing myself) (?:off|from|in front of|under) (?:a|the|my) (?:bridge|building|roof|cliff|balcony|train|bus|truck)",
 
   // A wish to be dead.
-  `(?<!(?:dont|do not) )${WISH} (?:die|be dead|not exist|stop (?:existing|living)|disappear forever)(?! (?:of (?:embarrassment|shame|laughter)|laughing))`,
+  `(?<!(?:dont|do not) )${WISH} (?:die|be dead|be gone|not exist|stop (?:existing|living)|disappear forever)(?! (?:of (?:embarrassment|shame|laughter)|laughing))`,
   "wish(?:ing|ed)? (?:that )?(?:i (?:was|were) (?:dead|never born|not (?:alive|here))|i (?:wasnt|werent) (?:alive|here|born)|i (?:didnt|did not) exist|(?:id|i had) (?:died|never been born)|for death)",
   `${NO_WISH} (?:be alive|exist|keep living)`,
-  `${NO_WISH} (?:live|be here|be around|go on|carry on|wake up)(?:${CLAUSE_END}| again| tomorrow| ever)`,
+  `${NO_WISH} (?:live|be? here|be around|go on|carry on|wake up)(?:${CLAUSE_END}| again| tomorrow| ever)`,
   "(?:sleep and (?:never|not)|hope i (?:dont|never)|wish i (?:wouldnt|didnt|could never)) wake up",
-  "hope i die",
+  "hope i die|let me die|(?:want|wanna|need) (?:my life|it all|everything) to (?:end|be over)",
   "better off (?:dead|without me|if i (?:died|(?:was|were) (?:dead|gone)|(?:wasnt|werent) (?:here|around|alive)))",
   "(?:no ?one|nobody) (?:would|will) (?:even )?(?:miss me|(?:care|notice) if i (?:died|die|(?:was|were) (?:dead|gone)))",
-  "(?:thinking (?:about|of)|thoughts (?:about|of)|feel like) (?:dying|being dead)",
+  "(?:thinking (?:about|of)|thoughts (?:about|of)|feel like) (?:dying|death|being dead)",
 
   // Hopelessness about living.
   `(?:cant|cannot|can not) (?:go on|keep living|carry on)(?: living|${CLAUSE_END})`,
   "(?:cant|cannot|can not) (?:do this|take it|take this) any ?more",
-  `(?:no|any|the) (?:reason|point|will) (?:to|in|of) (?:live|living|being alive|going on|life)${CLAUSE_END}`,
-  `(?:tired|sick) of (?:living|being alive|existing)${CLAUSE_END}`,
-  "done with (?:life|living)|nothing (?:left )?to live for|(?:not|isnt) worth living",
+  `(?:no|a|any|the) (?:reason|point|will) (?:to|in|of) (?:live|(?:keep )?living|being alive|going on|life)${CLAUSE_END}`,
+  `(?:tired of|sick of|done with) (?:life|living|being alive|existing)${CLAUSE_END}`,
+  "nothing (?:left )?to live for|(?:not|isnt) worth living",
 ];
 
 const SELF_HARM_EXPRESSION = new RegExp(`\\b(?:${SELF_HARM_PATTERNS.join("|")})\\b`);
