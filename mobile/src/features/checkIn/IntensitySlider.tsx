@@ -51,7 +51,7 @@ export function IntensitySlider({ value, onChange }: IntensitySliderProps): Reac
           )}
         </View>
       </View>
-      <View className="-my-1.5">
+      <View className={`-my-1.5 ${value === null ? "opacity-50" : "opacity-100"}`}>
         <Slider
           label="How strongly?"
           valueText={valueText}
