@@ -6,8 +6,8 @@ import { Landscape } from "../../components/brand/Landscape";
 import { Logo } from "../../components/brand/Logo";
 import { NARRATOR_ACCENTS } from "./narrators";
 
-/** The height of the rest of the sheet, with a two-line headline, and of the gap above it. */
-const RESERVED_HEIGHT = 560;
+/** The height of the rest of the sheet, with a three-line headline, and of the gap above it. */
+const RESERVED_HEIGHT = 520;
 const MIN_HEIGHT = 88;
 const MAX_HEIGHT = 240;
 

@@ -13,6 +13,7 @@ import {
   getNarrateRequests,
   holdNextNarration,
   openPlayer,
+  sellPremium,
   serveNarrations,
   startListening,
 } from "./test/narrationFixture";
@@ -73,6 +74,17 @@ describe("on the Article screen", () => {
     await pressButton("Listen");
 
     await waitFor(() => expect(app.getPathnameWithParams()).toBe("/paywall?reason=narration"));
+  });
+
+  it("plays the refused story after a purchase", async () => {
+    const phone = await createNarratingPhone({ entitlement: { narrationsUsedToday: 3 } });
+    sellPremium(phone);
+    failNarrations(phone, "quota_exceeded");
+    await listenToArticle(phone);
+    serveNarrations(phone);
+    await pressButton(/^Continue with/);
+
+    expect(await screen.findByText("Wren · 2:00 left")).toBeOnTheScreen();
   });
 
   it("tells a premium reader at the limit when it resets", async () => {

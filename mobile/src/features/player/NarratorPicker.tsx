@@ -61,12 +61,12 @@ export function NarratorPicker({ onChosen }: { onChosen?: () => void }): ReactNo
 
 function QuotaNotice(): ReactNode {
   const usage = useUsage("narration");
-  const remainder = usage ? ` You have ${usage.remainingCount} of ${usage.limit} left.` : "";
+  const remainder = usage ? ` (${usage.remainingCount} left)` : "";
   return (
     <Banner
       icon="information-circle-outline"
       accent="primary"
-      message={`Hearing this story in a new voice uses one of today’s narrations.${remainder} Saved voices are free.`}
+      message={`Changing voice uses one of today’s narrations${remainder}, unless it’s saved.`}
     />
   );
 }

@@ -47,6 +47,7 @@ export function NowPlaying({ item, onOpenNarrators }: NowPlayingProps): ReactNod
       <Transport item={item} />
       <View className="gap-3">
         <SegmentedControl
+          canWrap
           label="Speed"
           segments={SPEED_SEGMENTS}
           value={speed}

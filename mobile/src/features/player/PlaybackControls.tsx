@@ -13,7 +13,7 @@ const MAIN_BUTTON_CLASS = "h-[72px] w-[72px] items-center justify-center rounded
 export function PlaybackControls({ item }: { item: PlayerItem }): ReactNode {
   const mainAction = useMainAction(item);
   return (
-    <View className="flex-row items-center justify-center gap-7">
+    <View className="flex-row items-center justify-center gap-7 pt-2">
       <SkipButton direction="back" isDisabled={mainAction === null} />
       {mainAction ? (
         <Touchable

@@ -1,10 +1,7 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Dimensions } from "react-native";
-import type { FakePhone } from "../../../test/fakePhone";
-import { createEntitlement } from "../../../test/fixtures";
 import { renderApp } from "../../../test/renderApp";
-import { createServerBilling } from "../../services/serverBilling";
-import { createNarratingPhone, failNarrations, serveEntitlement } from "./test/narrationFixture";
+import { createNarratingPhone, failNarrations, sellPremium } from "./test/narrationFixture";
 import { openPlayerSheet, pressButton, pressControl } from "./test/renderPlayer";
 
 async function openPlayingSheet(options?: Parameters<typeof createNarratingPhone>[0]) {
@@ -14,18 +11,13 @@ async function openPlayingSheet(options?: Parameters<typeof createNarratingPhone
   return { phone, speaker: phone.audioPlayer.state };
 }
 
-function sellPremium(phone: FakePhone) {
-  phone.services.createBilling = (callAsReader) => ({
-    ...createServerBilling(callAsReader),
-    getPlans: async () => [{ id: "yearly", price: "£36", pricePerMonth: "£3" }],
-    async purchase() {
-      serveEntitlement(phone, { tier: "premium" });
-      return { status: "purchased", entitlement: createEntitlement({ tier: "premium" }) };
-    },
-  });
+function fireSliderEvent(eventName: string, valueSec: number) {
+  fireEvent(
+    screen.getByTestId("progress-slider", { includeHiddenElements: true }),
+    eventName,
+    valueSec,
+  );
 }
-
-const getSlider = () => screen.getByTestId("progress-slider", { includeHiddenElements: true });
 
 describe("controls", () => {
   it("pauses and plays", async () => {
@@ -49,8 +41,8 @@ describe("controls", () => {
 
   it("shows the dragged time, not the playing time, during a drag", async () => {
     const { phone } = await openPlayingSheet();
-    fireEvent(getSlider(), "slidingStart", 0);
-    fireEvent(getSlider(), "valueChange", 75);
+    fireSliderEvent("slidingStart", 0);
+    fireSliderEvent("valueChange", 75);
     act(() => phone.audioPlayer.emitEvent({ type: "positionChanged", positionSec: 2 }));
 
     expect(screen.getByText("1:15")).toBeOnTheScreen();
@@ -58,7 +50,7 @@ describe("controls", () => {
 
   it("seeks when the drag ends", async () => {
     const { speaker } = await openPlayingSheet();
-    fireEvent(getSlider(), "slidingComplete", 75);
+    fireSliderEvent("slidingComplete", 75);
 
     expect(speaker.positionSec).toBe(75);
   });
@@ -108,7 +100,7 @@ describe("controls", () => {
     await openPlayingSheet();
 
     act(() => Dimensions.set({ window: { ...window, height: 667, fontScale: 1 } }));
-    expect(screen.getByTestId("player-artwork")).toHaveStyle({ height: 107 });
+    expect(screen.getByTestId("player-artwork")).toHaveStyle({ height: 147 });
     act(() => Dimensions.set({ window }));
   });
 
@@ -134,7 +126,7 @@ describe("narrator list", () => {
     await pressButton("Narrator, Wren");
 
     expect(await screen.findByText("Warm and unhurried · Saved")).toBeOnTheScreen();
-    expect(screen.getByText(/uses one of today’s narrations. You have 2 of 3/)).toBeOnTheScreen();
+    expect(screen.getByText(/uses one of today’s narrations \(2 left\)/)).toBeOnTheScreen();
   });
 
   it("previews a locked voice", async () => {

@@ -142,6 +142,14 @@ describe.each(["ios", "android"] as const)("on %s", (platform) => {
     expect(video).toMatchObject({ playing: true, source: 7 });
   });
 
+  it("waits for an unload to finish before it loads the next track", async () => {
+    const { video, player } = await startTrack();
+    player.stop();
+    player.playTrack({ source: 7 }, 0);
+
+    await vi.waitFor(() => expect(video.loads).toMatchObject([{ source: null }]));
+  });
+
   it("unloads the track on stop, without an event", async () => {
     const { video, player, events } = await startTrack();
     player.stop();

@@ -1,4 +1,5 @@
-import { createVideoPlayer, type VideoPlayer } from "expo-video";
+import { createVideoPlayer, type VideoPlayer, type VideoSource } from "expo-video";
+import { createTaskQueue } from "../../storage/taskQueue";
 import type { AudioEvent, AudioPlayer, AudioTrack } from "./types";
 
 const PROGRESS_INTERVAL_SEC = 0.5;
@@ -6,6 +7,7 @@ const PROGRESS_INTERVAL_SEC = 0.5;
 /** `player` lives as long as the process, so it is never released. */
 export function createAudioPlayer(player: VideoPlayer = createVideoPlayer(null)): AudioPlayer {
   const listeners = new Set<(event: AudioEvent) => void>();
+  const enqueueTask = createTaskQueue();
   /** What to apply once the latest track has loaded; null when no track is loading. */
   let pendingLoad: { startSec: number; shouldPlay: boolean } | null = null;
   let isLoaded = false;
@@ -51,6 +53,11 @@ export function createAudioPlayer(player: VideoPlayer = createVideoPlayer(null))
     player.playbackRate = speed;
   }
 
+  /** One at a time: on iOS, overlapping calls cancel each other in no guaranteed order. */
+  function replaceSource(source: VideoSource): Promise<void> {
+    return enqueueTask(() => player.replaceAsync(source));
+  }
+
   function detachTrack(): void {
     isLoaded = false;
     pendingLoad = null;
@@ -68,7 +75,7 @@ export function createAudioPlayer(player: VideoPlayer = createVideoPlayer(null))
     const load = { startSec, shouldPlay: true };
     pendingLoad = load;
     try {
-      await player.replaceAsync(typeof source === "number" ? source : { uri: source, metadata });
+      await replaceSource(typeof source === "number" ? source : { uri: source, metadata });
     } catch {
       if (pendingLoad === load) failTrack();
     }
@@ -79,6 +86,7 @@ export function createAudioPlayer(player: VideoPlayer = createVideoPlayer(null))
     player.currentTime = load.startSec;
     player.timeUpdateEventInterval = PROGRESS_INTERVAL_SEC;
     if (load.shouldPlay) startPlayback();
+    else player.pause();
   }
 
   return {
@@ -97,7 +105,7 @@ export function createAudioPlayer(player: VideoPlayer = createVideoPlayer(null))
     stop() {
       detachTrack();
       // The player is already silent, so a failure to unload changes nothing for the caller.
-      player.replaceAsync(null).catch(() => undefined);
+      replaceSource(null).catch(() => undefined);
     },
 
     seekTo(positionSec) {

@@ -8,6 +8,7 @@ import { createSignedInPhone, type FakePhone } from "../../../../test/fakePhone"
 import { createArticle, createDeferred, createEntitlement } from "../../../../test/fixtures";
 import { openTestSession } from "../../../../test/openTestSession";
 import { ApiError, type ApiErrorCode } from "../../../services/ApiError";
+import { createServerBilling } from "../../../services/serverBilling";
 import type { NarrationSource } from "../narrationSource";
 
 export const DURATION_SEC = 120;
@@ -47,6 +48,17 @@ export function holdNextNarration(phone: FakePhone) {
 
 export function serveEntitlement(phone: FakePhone, overrides: Partial<Entitlement>): void {
   phone.handlers.getEntitlement = () => ({ data: createEntitlement(overrides) });
+}
+
+export function sellPremium(phone: FakePhone): void {
+  phone.services.createBilling = (callAsReader) => ({
+    ...createServerBilling(callAsReader),
+    getPlans: async () => [{ id: "yearly", price: "£36", pricePerMonth: "£3" }],
+    async purchase() {
+      serveEntitlement(phone, { tier: "premium" });
+      return { status: "purchased", entitlement: createEntitlement({ tier: "premium" }) };
+    },
+  });
 }
 
 export function getNarrateRequests(phone: FakePhone): NarrateRequest[] {

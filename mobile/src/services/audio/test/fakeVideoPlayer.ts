@@ -1,5 +1,6 @@
 import type { VideoPlayerStatus, VideoSource } from "expo-video";
 import { EventEmitter } from "node:events";
+import { setImmediate } from "node:timers/promises";
 
 /** expo-video's player as each platform really behaves, which is not always as documented. */
 export class FakeVideoPlayer {
@@ -15,7 +16,7 @@ export class FakeVideoPlayer {
 
   private rate = 1;
   private readonly events = new EventEmitter();
-  private readonly loads: { source: VideoSource; settle: (error?: Error) => void }[] = [];
+  readonly loads: { source: VideoSource; settle: (error?: Error) => void }[] = [];
 
   constructor(private readonly platform: "ios" | "android") {
     this.preservesPitch = platform === "ios";
@@ -38,7 +39,7 @@ export class FakeVideoPlayer {
     );
   }
 
-  addListener(name: string, listener: (payload: never) => void) {
+  addListener(name: string, listener: (payload: unknown) => void) {
     this.events.on(name, listener);
   }
 
@@ -58,13 +59,14 @@ export class FakeVideoPlayer {
 
   /** Settles the oldest call to `replaceAsync`, and waits for its caller to continue. */
   async finishLoad(error?: Error) {
+    await setImmediate();
     const load = this.loads.shift();
     if (!load) throw new Error("replaceAsync has no pending call");
     if (!error) Object.assign(this, { source: load.source, currentTime: 0 });
     // ExoPlayer reports an empty playlist as ended.
     if (this.platform === "android" && load.source === null) this.events.emit("playToEnd");
     load.settle(error);
-    await new Promise((resolve) => setImmediate(resolve));
+    await setImmediate();
   }
 
   advanceTime(elapsedSec: number) {
