@@ -1,11 +1,15 @@
 import { analyzeText } from "./analysis/analyzeText";
 import { deduplicateBy } from "./analysis/collections";
+import type { LexemeCache } from "./analysis/tokenize";
 import { listFacts } from "./facts/listFacts";
 import { checkAdditions } from "./rules/additions";
 import { checkBounds } from "./rules/bounds";
+import { checkCertainty } from "./rules/certainty";
 import { checkContrasts } from "./rules/contrasts";
 import { checkDates } from "./rules/dates";
+import { checkDirections } from "./rules/directions";
 import { checkHedges } from "./rules/hedges";
+import { checkInstructions } from "./rules/instructions";
 import { checkNames } from "./rules/names";
 import { checkNegation } from "./rules/negation";
 import { checkNegativePrefixes } from "./rules/negativePrefixes";
@@ -15,6 +19,7 @@ import { checkQuotations } from "./rules/quotations";
 import { checkReassurance } from "./rules/reassurance";
 import { checkRoles } from "./rules/roles";
 import type { Rule } from "./rules/rule";
+import { checkSpecifics } from "./rules/specifics";
 import { checkSubjects } from "./rules/subjects";
 import { checkSwaps } from "./rules/swaps";
 import { checkUnits } from "./rules/units";
@@ -34,20 +39,25 @@ const RULES: Record<string, Rule> = {
   negation: checkNegation,
   negativePrefixes: checkNegativePrefixes,
   hedges: checkHedges,
+  certainty: checkCertainty,
+  instructions: checkInstructions,
+  directions: checkDirections,
   contrasts: checkContrasts,
   reassurance: checkReassurance,
   additions: checkAdditions,
+  specifics: checkSpecifics,
 };
 
 /** Lists the distinct numbers, names, dates and quotations of `text` in reading order. */
 export function extractFacts(text: string): Fact[] {
-  return listFacts(analyzeText(text));
+  return listFacts(analyzeText(text, new Map()));
 }
 
 /** Compares a headline or passage with its rewrite. docs/fact-check.md describes the rules. */
 export function checkFacts(original: string, rewrite: string): FactCheckResult {
-  const analyzedOriginal = analyzeText(original);
-  const analyzedRewrite = analyzeText(rewrite);
+  const lexemeCache: LexemeCache = new Map();
+  const analyzedOriginal = analyzeText(original, lexemeCache);
+  const analyzedRewrite = analyzeText(rewrite, lexemeCache);
   const violations = Object.entries(RULES).flatMap(([rule, check]) =>
     check(analyzedOriginal, analyzedRewrite).map((finding) => ({ rule, ...finding })),
   );

@@ -7,8 +7,8 @@ import { extractQuantities, type Quantity } from "./extractQuantities";
 import { extractQuotations, type Quotation } from "./extractQuotations";
 import type { PhraseMatch } from "./phrases";
 import {
-  groupBySentence,
   tokenize,
+  type LexemeCache,
   type Token,
   type TokenizedText,
   type TokenRange,
@@ -17,10 +17,11 @@ import {
 /** Everything that the rules read from one text, computed once. */
 export interface AnalyzedText extends TokenizedText {
   source: string;
-  sentences: Token[][];
   quantities: Quantity[];
   quantitiesByKey: ReadonlyMap<string, Quantity[]>;
   dates: DateMention[];
+  /** The indexes of the tokens within quantities and dates. */
+  valueIndexes: ReadonlySet<number>;
   /** A place identifier by token index. */
   places: ReadonlyMap<number, string>;
   names: Name[];
@@ -32,27 +33,27 @@ export function getTokens(tokens: readonly Token[], range: TokenRange): Token[] 
   return tokens.slice(range.startIndex, range.endIndex);
 }
 
-export function analyzeText(source: string): AnalyzedText {
-  const tokenized = tokenize(source);
-  const { tokens, tokensByStem } = tokenized;
+export function analyzeText(source: string, lexemeCache: LexemeCache): AnalyzedText {
+  const tokenized = tokenize(source, lexemeCache);
+  const { tokens, sentences, tokensByStem } = tokenized;
   const quantities = extractQuantities(tokenized);
   const dates = extractDates(tokenized);
   const places = findPlaces(tokenized);
-  const nonNameIndexes = new Set(
-    [...quantities, ...dates].flatMap((range) =>
-      getTokens(tokens, range).map(({ index }) => index),
-    ),
-  );
+  const valueIndexes = new Set<number>();
+  for (const { startIndex, endIndex } of [...quantities, ...dates]) {
+    for (let index = startIndex; index < endIndex; index++) valueIndexes.add(index);
+  }
   const isHeadline = !/\.["”’']?(?:\s|$)/.test(source);
-  const names = extractNames(tokens, places, nonNameIndexes, isHeadline);
+  const names = extractNames(tokenized, places, valueIndexes, isHeadline);
   return {
     source,
     tokens,
-    sentences: groupBySentence(tokens),
+    sentences,
     tokensByStem,
     quantities,
     quantitiesByKey: groupBy(quantities, (quantity) => quantity.key),
     dates,
+    valueIndexes,
     places,
     names,
     outcomes: extractOutcomes(tokenized, names),
@@ -74,11 +75,20 @@ export function getNeighbors(
   scope: "clauseIndex" | "sentenceIndex",
 ): Token[] {
   const neighbors: Token[] = [];
-  for (const token of tokens.slice(Math.max(0, range.startIndex - radius), range.startIndex)) {
-    if (token[scope] === tokens[range.startIndex]?.[scope]) neighbors.push(token);
+  for (let index = Math.max(0, range.startIndex - radius); index < range.startIndex; index++) {
+    const token = tokens[index];
+    if (token && token[scope] === tokens[range.startIndex]?.[scope]) neighbors.push(token);
   }
-  for (const token of tokens.slice(range.endIndex, range.endIndex + radius)) {
-    if (token[scope] === tokens[range.endIndex - 1]?.[scope]) neighbors.push(token);
+  for (let index = range.endIndex; index < range.endIndex + radius; index++) {
+    const token = tokens[index];
+    if (token && token[scope] === tokens[range.endIndex - 1]?.[scope]) neighbors.push(token);
   }
   return neighbors;
+}
+
+/** Returns the stems of the content words and numbers near `range`, in its sentence. */
+export function getContextStems(text: AnalyzedText, range: TokenRange, radius: number): string[] {
+  return getNeighbors(text, range, radius, "sentenceIndex")
+    .filter((token) => token.isContentWord || token.type === "number")
+    .map((token) => token.stem);
 }

@@ -11,13 +11,7 @@ import {
   TITLES,
 } from "../vocabulary/names";
 import { findPhrases, indexPhrases } from "./phrases";
-import {
-  groupBySentence,
-  isAttached,
-  type TokenizedText,
-  type Token,
-  type TokenRange,
-} from "./tokenize";
+import { isAttached, type TokenizedText, type Token, type TokenRange } from "./tokenize";
 
 export interface Name extends TokenRange {
   /** The words that are certainly part of the name. */
@@ -43,15 +37,11 @@ export function findPlaces(text: TokenizedText): Map<number, string> {
   return places;
 }
 
-export function isUppercase(token: Token): boolean {
-  return token.key.length > 1 && /^[\p{Lu}.]+s?$/u.test(token.text);
-}
-
 function isTitleCase(sentence: readonly Token[]): boolean {
-  // A lowercase content word settles most sentences without a regular expression.
+  // A lowercase content word settles most sentences at once.
   if (
     sentence.some(
-      ({ isContentWord, text, key, gap }) => isContentWord && text === key && gap === " ",
+      ({ isContentWord, hasCapital, gap }) => isContentWord && !hasCapital && gap === " ",
     )
   )
     return false;
@@ -60,9 +50,7 @@ function isTitleCase(sentence: readonly Token[]): boolean {
     ({ type, key, gap, index }) =>
       type === "word" && !MINOR_WORDS.has(key) && (index === 0 || /\s/.test(gap)),
   );
-  return (
-    words.length >= MIN_TITLE_CASE_WORD_COUNT && words.every((word) => /\p{Lu}/u.test(word.text))
-  );
+  return words.length >= MIN_TITLE_CASE_WORD_COUNT && words.every((word) => word.hasCapital);
 }
 
 function isAcronym(token: Token): boolean {
@@ -76,7 +64,7 @@ function isInitial(token: Token, previous: Token | undefined): boolean {
   if (previous?.sentenceIndex !== token.sentenceIndex) return true;
   // The dot of "U.S." may also end a sentence: "in the U.S. Officials said".
   if (previous.text.endsWith(".") && (token.key.endsWith("s") || isDescriptor(token))) return true;
-  return /[:"“‘«(—–|•*[]| ['-]|[^\p{P}\s\p{L}]/u.test(token.gap);
+  return token.gap !== " " && /[:"“‘«(—–|•*[]| ['-]|[^\p{P}\s\p{L}]/u.test(token.gap);
 }
 
 function isDescriptor(token: Token): boolean {
@@ -98,8 +86,8 @@ function findCertainWords(
   titleCaseSentences: readonly boolean[],
 ): Token[] {
   return candidates.filter((token) => {
-    if (isUppercase(token)) return isAcronym(token);
-    if (/\p{Ll}\p{Lu}/u.test(token.text)) return true;
+    if (token.isUppercase) return isAcronym(token);
+    if (/[a-z][A-Z]/.test(token.text)) return true;
     return (
       token.isContentWord &&
       !titleCaseSentences[token.sentenceIndex] &&
@@ -119,17 +107,16 @@ function continuesName(token: Token | undefined): boolean {
  * a name or an agentive verb follows it.
  */
 export function extractNames(
-  tokens: readonly Token[],
+  { tokens, sentences }: TokenizedText,
   places: ReadonlyMap<number, string>,
   excludedIndexes: ReadonlySet<number>,
   isHeadline: boolean,
 ): Name[] {
-  const titleCaseSentences = groupBySentence(tokens).map(isTitleCase);
+  const titleCaseSentences = sentences.map(isTitleCase);
   const candidates = tokens.filter(
-    ({ index, key, text }) =>
+    ({ index, key, hasCapital }) =>
+      hasCapital &&
       key.length > 1 &&
-      text !== key &&
-      /\p{Lu}/u.test(text) &&
       !excludedIndexes.has(index) &&
       !TITLES.has(key) &&
       !CAPITALIZED_COMMON_WORDS.has(key),
@@ -147,7 +134,7 @@ export function extractNames(
     return nameIndexes.has(index + 1) && continuesName(tokens[index + 1]);
   }
   function startsName(token: Token): boolean {
-    if (!token.isContentWord || isUppercase(token) || isDescriptor(token)) return false;
+    if (!token.isContentWord || token.isUppercase || isDescriptor(token)) return false;
     if (titleCaseSentences[token.sentenceIndex]) return false;
     return isFollowedByName(token.index) || isNamedSubject(tokens, token, isHeadline);
   }

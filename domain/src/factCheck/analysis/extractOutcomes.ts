@@ -38,7 +38,8 @@ export function extractOutcomes(
   names: readonly Name[],
 ): PhraseMatch<string>[] {
   const { tokens } = text;
-  const nameIndexes = new Set(names.flatMap(({ words }) => words.map((word) => word.index)));
+  const nameIndexes = new Set<number>();
+  for (const { words } of names) for (const { index } of words) nameIndexes.add(index);
   return findPhrases(text, DEFINITE_INDEX).filter(
     ({ label, startIndex }) =>
       label !== "idiom" && !nameIndexes.has(startIndex) && !isFigurative(tokens, startIndex),

@@ -98,6 +98,7 @@ function isOptionalNumber({ form, value }: ParsedNumber, nextKey: string): boole
 
 function getKey({ value, literal }: ParsedNumber, scale: number): string {
   if (Number.isNaN(value)) return literal.replace(/:00$/, "");
+  if (Number.isSafeInteger(value)) return String(value * scale);
   // Rounding removes the floating-point error of products such as 1.1 * 1e6.
   return String(Number((value * scale).toPrecision(15)));
 }
@@ -138,6 +139,14 @@ function completeRange(tokens: readonly Token[], lower: Quantity, upper?: Quanti
   return { ...lower, scale, key: getKey(lower.number, scale), unit: lower.unit ?? upper.unit };
 }
 
+function readBoundAfter(tokens: readonly Token[], index: number): PhraseMatch<Bound> | undefined {
+  const bound = matchPhrase(tokens, index, BOUND_AFTER_INDEX);
+  if (!bound || !tokens.slice(index, bound.endIndex).every(isAttached)) return undefined;
+  // In "5 cars and over 20 vans", the bound belongs to the next number.
+  const next = tokens[bound.endIndex];
+  return isAttached(next) && parseNumber(tokens, next) ? undefined : bound;
+}
+
 function readBound(
   tokens: readonly Token[],
   quantity: Quantity,
@@ -148,7 +157,7 @@ function readBound(
   let index = quantity.startIndex;
   while (!boundsByEndIndex.has(index) && BOUND_FILLERS.has(tokens[index - 1]?.key ?? "")) index--;
   const before = isAttached(tokens[index]) ? boundsByEndIndex.get(index) : undefined;
-  const bound = before ?? matchPhrase(tokens, quantity.endIndex, BOUND_AFTER_INDEX);
+  const bound = before ?? readBoundAfter(tokens, quantity.endIndex);
   if (!bound) return undefined;
   // "The run-up to 2020" ends a compound with the first word of a bound.
   if (before && tokens[before.startIndex]?.gap === "-") return undefined;
@@ -158,9 +167,13 @@ function readBound(
   const isOverLargeAmount =
     word === "over" && Number(quantity.key) >= MIN_ROUNDED_AMOUNT && !isDuration(quantity);
   const isPreposition = AMBIGUOUS_BOUNDS.has(word) && !isOverLargeAmount;
+  // "More than two-bedroom flats" compares things, not numbers.
+  const isModifier =
+    tokens[quantity.endIndex]?.gap === "-" && tokens[quantity.endIndex]?.isContentWord === true;
   return {
     ...bound,
-    isAmbiguous: isYear(quantity, tokens) || (isSingleWord && (isPreposition || followsFiller)),
+    isAmbiguous:
+      isYear(quantity, tokens) || isModifier || (isSingleWord && (isPreposition || followsFiller)),
   };
 }
 
@@ -177,8 +190,8 @@ export function extractQuantities(text: TokenizedText): Quantity[] {
   const boundsByEndIndex = new Map(
     findPhrases(text, BOUND_BEFORE_INDEX).map((bound) => [bound.endIndex, bound]),
   );
-  return quantities.map((quantity, index) => ({
-    ...completeRange(tokens, quantity, quantities[index + 1]),
-    bound: readBound(tokens, quantity, boundsByEndIndex),
-  }));
+  return quantities.map((quantity, index) => {
+    quantity.bound = readBound(tokens, quantity, boundsByEndIndex);
+    return completeRange(tokens, quantity, quantities[index + 1]);
+  });
 }

@@ -1,5 +1,5 @@
 import type { QualifierVocabulary } from "../vocabulary/qualifiers";
-import { getNeighbors, getSourceText, type AnalyzedText } from "./analyzeText";
+import { getContextStems, getNeighbors, getSourceText, type AnalyzedText } from "./analyzeText";
 import { findPhrases, indexPhrases, type PhraseIndex, type PhraseMatch } from "./phrases";
 import { isAttached, type Token } from "./tokenize";
 
@@ -14,10 +14,13 @@ export interface QualifiedText {
   qualifierIndexes: ReadonlySet<number>;
 }
 
+/** "Unanswered", "unverifiable" and "powerless" can replace a negation or a hedge. */
+const NEGATIVE_ADJECTIVE = /^un(?!der|it)\w+(?:ed|ble|ing)$|...less$/;
 const CONTEXT_RADIUS = 6;
-const QUALIFIER_RADIUS = 12;
-const SCOPE_LENGTH = 4;
-const MIN_SHARED_WORD_COUNT = 1;
+const QUALIFIER_RADIUS = 9;
+const SCOPE_LENGTH = 6;
+const MAX_SUBJECT_LENGTH = 4;
+const MIN_SHARED_WORD_COUNT = 2;
 /** Bounds the work for a word that a long text repeats many times. */
 const MAX_CANDIDATE_COUNT = 20;
 
@@ -26,15 +29,23 @@ export function indexQualifiers(vocabulary: QualifierVocabulary): PhraseIndex<Ro
   return indexPhrases(roles.map((role) => [role, vocabulary[role]] as const));
 }
 
-/** Recognises "No. 10", and "May" as a month or surname outside a Title Case headline. */
-function isHomonym(token: Token | undefined, next: Token | undefined): boolean {
+/**
+ * Recognises "No. 10", "May" as a month or surname outside a Title Case headline, and the
+ * ability in "so that visitors could use it".
+ */
+function isHomonym(tokens: readonly Token[], index: number): boolean {
+  const [token, next] = [tokens[index], tokens[index + 1]];
   if (token?.text === "No") return next?.type === "number";
-  return token?.text === "May" && !(isAttached(next) && next.isCapitalized);
+  if (token?.text === "May") return !(isAttached(next) && next.isCapitalized);
+  if (token?.key !== "could") return false;
+  return tokens
+    .slice(Math.max(0, index - MAX_SUBJECT_LENGTH), index)
+    .some(({ key }) => key === "so");
 }
 
 export function findQualifiers(text: AnalyzedText, index: PhraseIndex<Role>): QualifiedText {
   const qualifiers = findPhrases(text, index).filter(
-    ({ startIndex }) => !isHomonym(text.tokens[startIndex], text.tokens[startIndex + 1]),
+    ({ startIndex }) => !isHomonym(text.tokens, startIndex),
   );
   return {
     text,
@@ -45,18 +56,27 @@ export function findQualifiers(text: AnalyzedText, index: PhraseIndex<Role>): Qu
 }
 
 function getContext(text: AnalyzedText, { index }: Token): string[] {
-  const range = { startIndex: index, endIndex: index + 1 };
-  return getNeighbors(text, range, CONTEXT_RADIUS, "sentenceIndex")
-    .filter((token) => token.isContentWord)
-    .map((token) => token.stem);
+  return getContextStems(text, { startIndex: index, endIndex: index + 1 }, CONTEXT_RADIUS);
 }
 
-/** Returns the first content word that a marker applies to: "answer" in "did not answer". */
-function findHead({ tokens }: AnalyzedText, { endIndex }: PhraseMatch<Role>): Token | undefined {
+/**
+ * Returns the first content word that a marker applies to and that `target` also uses:
+ * "answer" in "did not answer the letter", or "letter" when the verb was reworded.
+ */
+function findHead(
+  { tokens }: AnalyzedText,
+  { endIndex }: PhraseMatch<Role>,
+  target: AnalyzedText,
+): Token | undefined {
   const clauseIndex = tokens[endIndex - 1]?.clauseIndex;
   return tokens
     .slice(endIndex, endIndex + SCOPE_LENGTH)
-    .find((token) => token.isContentWord && token.clauseIndex === clauseIndex);
+    .find(
+      (token) =>
+        token.isContentWord &&
+        token.clauseIndex === clauseIndex &&
+        target.tokensByStem.has(token.stem),
+    );
 }
 
 /** Returns the occurrences of `head` in `target` whose context is most like its own. */
@@ -77,7 +97,7 @@ function findCounterparts(source: AnalyzedText, head: Token, target: AnalyzedTex
 function getNearbyQualifiers({ text, qualifierIndexes }: QualifiedText, token: Token): string[] {
   const range = { startIndex: token.index, endIndex: token.index + 1 };
   return [token, ...getNeighbors(text, range, QUALIFIER_RADIUS, "sentenceIndex")]
-    .filter(({ index }) => qualifierIndexes.has(index))
+    .filter(({ index, key }) => qualifierIndexes.has(index) || NEGATIVE_ADJECTIVE.test(key))
     .map(({ stem }) => stem);
 }
 
@@ -86,7 +106,7 @@ export function findDroppedQualifiers(source: QualifiedText, target: QualifiedTe
   // With as many markers in `target`, the statement was reworded around its marker.
   if (target.markers.length >= source.markers.length) return [];
   return source.markers.flatMap((marker) => {
-    const head = findHead(source.text, marker);
+    const head = findHead(source.text, marker, target.text);
     if (!head) return [];
     // Another qualifier that already stood beside the marker does not replace it.
     const otherStems = new Set(getNearbyQualifiers(source, head));

@@ -52,10 +52,19 @@ function parseCardinal(tokens: readonly Token[], index: number): ParsedNumber | 
   return rest ? { ...rest, value: hundreds.value * 100 + rest.value } : hundreds;
 }
 
+const FIRST_WORDS: ReadonlySet<string> = new Set([
+  ...[CARDINALS, ORDINALS, IMPLIED_NUMBERS, SCALES, VAGUE_MAGNITUDES].flatMap((words) => [
+    ...words.keys(),
+  ]),
+  "a",
+  "an",
+]);
+
 /** Parses the number that starts at `token`, without its scale. */
 export function parseNumber(tokens: readonly Token[], token: Token): ParsedNumber | undefined {
   if (token.type === "number") return parseDigits(tokens, token);
   const { key, index } = token;
+  if (!FIRST_WORDS.has(key)) return undefined;
   const endIndex = index + 1;
   // A scale without a number, as in "several thousand", equals its plural.
   const plural = SCALES.has(key) ? `${key}s` : key;

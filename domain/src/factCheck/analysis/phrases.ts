@@ -1,4 +1,6 @@
 import { parseList } from "../vocabulary/parseList";
+import { appendToGroup } from "./collections";
+import { createLazy } from "./createLazy";
 import { stemWord } from "./stemWord";
 import type { Token, TokenizedText, TokenRange } from "./tokenize";
 
@@ -7,15 +9,16 @@ interface Phrase<Label> {
   words: { value: string; matchesInflections: boolean }[];
 }
 
-/** Phrases by the stem of their first word, longest first. */
-export type PhraseIndex<Label> = ReadonlyMap<string, Phrase<Label>[]>;
+/** Returns phrases by the stem of their first word, longest first. */
+export type PhraseIndex<Label> = () => ReadonlyMap<string, Phrase<Label>[]>;
 
 export interface PhraseMatch<Label> extends TokenRange {
   label: Label;
 }
 
-/** Indexes comma-separated phrases by label. A word ending in "*" matches all its inflections. */
-export function indexPhrases<Label>(lists: Iterable<readonly [Label, string]>): PhraseIndex<Label> {
+function buildIndex<Label>(
+  lists: Iterable<readonly [Label, string]>,
+): Map<string, Phrase<Label>[]> {
   const index = new Map<string, Phrase<Label>[]>();
   for (const [label, list] of lists) {
     for (const phrase of parseList(list)) {
@@ -27,11 +30,30 @@ export function indexPhrases<Label>(lists: Iterable<readonly [Label, string]>): 
         };
       });
       const firstStem = stemWord(phrase.replace(/[* ].*/, ""));
-      index.set(firstStem, [...(index.get(firstStem) ?? []), { label, words }]);
+      appendToGroup(index, firstStem, { label, words });
     }
   }
   for (const phrases of index.values()) phrases.sort((a, b) => b.words.length - a.words.length);
   return index;
+}
+
+/** Indexes comma-separated phrases by label. A word ending in "*" matches all its inflections. */
+export function indexPhrases<Label>(lists: Iterable<readonly [Label, string]>): PhraseIndex<Label> {
+  return createLazy(() => buildIndex(lists));
+}
+
+function startsWithPhrase<Label>(
+  tokens: readonly Token[],
+  first: Token,
+  { words }: Phrase<Label>,
+): boolean {
+  let index = first.index;
+  for (const { value, matchesInflections } of words) {
+    const token = tokens[index++];
+    if (token?.sentenceIndex !== first.sentenceIndex) return false;
+    if (value !== (matchesInflections ? token.stem : token.key)) return false;
+  }
+  return true;
 }
 
 /** Returns the longest phrase that starts at `startIndex` and stays within one sentence. */
@@ -42,14 +64,13 @@ export function matchPhrase<Label>(
 ): PhraseMatch<Label> | undefined {
   const first = tokens[startIndex];
   if (!first) return undefined;
-  const phrase = index.get(first.stem)?.find(({ words }) =>
-    words.every(({ value, matchesInflections }, offset) => {
-      const token = tokens[startIndex + offset];
-      if (token?.sentenceIndex !== first.sentenceIndex) return false;
-      return value === (matchesInflections ? token.stem : token.key);
-    }),
-  );
-  return phrase && { label: phrase.label, startIndex, endIndex: startIndex + phrase.words.length };
+  const phrases = index().get(first.stem);
+  if (!phrases) return undefined;
+  for (const phrase of phrases) {
+    if (!startsWithPhrase(tokens, first, phrase)) continue;
+    return { label: phrase.label, startIndex, endIndex: startIndex + phrase.words.length };
+  }
+  return undefined;
 }
 
 /** Returns the longest matches from left to right, without overlaps. */
@@ -57,17 +78,21 @@ export function findPhrases<Label>(
   { tokens, tokensByStem }: TokenizedText,
   index: PhraseIndex<Label>,
 ): PhraseMatch<Label>[] {
-  const startIndexes: number[] = [];
-  for (const stem of index.keys()) {
-    for (const token of tokensByStem.get(stem) ?? []) startIndexes.push(token.index);
+  const candidates: PhraseMatch<Label>[] = [];
+  for (const stem of index().keys()) {
+    const occurrences = tokensByStem.get(stem);
+    if (!occurrences) continue;
+    for (const token of occurrences) {
+      const match = matchPhrase(tokens, token.index, index);
+      if (match) candidates.push(match);
+    }
   }
-  const matches: PhraseMatch<Label>[] = [];
   let nextIndex = 0;
-  for (const startIndex of startIndexes.sort((a, b) => a - b)) {
-    const match = startIndex >= nextIndex ? matchPhrase(tokens, startIndex, index) : undefined;
-    if (!match) continue;
-    matches.push(match);
-    nextIndex = match.endIndex;
-  }
-  return matches;
+  return candidates
+    .sort((a, b) => a.startIndex - b.startIndex)
+    .filter(({ startIndex, endIndex }) => {
+      if (startIndex < nextIndex) return false;
+      nextIndex = endIndex;
+      return true;
+    });
 }

@@ -17,7 +17,10 @@ interface Lexeme {
   type: "word" | "number" | "symbol";
   /** False for numbers, symbols and function words. */
   isContentWord: boolean;
+  hasCapital: boolean;
   isCapitalized: boolean;
+  /** True for "NASA", "U.S." and "MPs", but not for a single letter. */
+  isUppercase: boolean;
 }
 
 export interface Token extends Lexeme {
@@ -30,8 +33,12 @@ export interface Token extends Lexeme {
   clauseIndex: number;
 }
 
+/** Lexemes by spelling. Most words repeat within a text and its rewrite, and stemming is slow. */
+export type LexemeCache = Map<string, Lexeme[]>;
+
 export interface TokenizedText {
   tokens: Token[];
+  sentences: Token[][];
   tokensByStem: ReadonlyMap<string, Token[]>;
 }
 
@@ -41,12 +48,14 @@ export interface TokenRange {
   endIndex: number;
 }
 
+/** Matches what `WORD` would for most words, without its slow Unicode classes. */
+const ASCII_WORD = /[A-Za-z]+(?=[ ,])/u;
 const NUMBER = /((?:(?<![^\s(])[-−])?(?:(?<![^\s($£€])\.)?\p{N}+(?:[.,:]\p{N}+)*)/u;
 const DOTTED_ACRONYM = /(?:\p{L}\.){1,6}\p{L}(?![\p{L}\p{M}])\.?/u;
 const WORD = /\p{L}[\p{L}\p{M}]*(?:['’]\p{L}+){0,3}/u;
 const SYMBOL = /([\p{Sc}%°+~])/u;
 const TOKEN = new RegExp(
-  [NUMBER, DOTTED_ACRONYM, WORD, SYMBOL].map((pattern) => pattern.source).join("|"),
+  [ASCII_WORD, NUMBER, DOTTED_ACRONYM, WORD, SYMBOL].map((pattern) => pattern.source).join("|"),
   "gu",
 );
 const CLITIC = /['’](?:s|re|ve|ll|d|m)$/i;
@@ -60,13 +69,16 @@ function normalizeWord(word: string): string {
 
 function createLexeme(text: string, key: string, type: Token["type"]): Lexeme {
   const isContentWord = type === "word" && key.length > 1 && !FUNCTION_WORDS.has(key);
+  const hasCapital = text !== key && text !== text.toLowerCase();
   return {
     text,
     key,
     stem: stemWord(key),
     type,
     isContentWord,
-    isCapitalized: text !== key && /^\p{Lu}/u.test(text),
+    hasCapital,
+    isCapitalized: hasCapital && /^\p{Lu}/u.test(text),
+    isUppercase: hasCapital && key.length > 1 && /^[\p{Lu}.]+s?$/u.test(text),
   };
 }
 
@@ -85,7 +97,7 @@ function readLexemes(match: RegExpExecArray): Lexeme[] {
 
 function startsSentence(previous: Token, gap: string, lexeme: Lexeme): boolean {
   if (gap === " ") {
-    return previous.text.endsWith(".") && lexeme.isCapitalized && FUNCTION_WORDS.has(lexeme.key);
+    return lexeme.isCapitalized && previous.text.endsWith(".") && FUNCTION_WORDS.has(lexeme.key);
   }
   if (gap.includes("\n")) return true;
   if (!/\s/.test(gap) || /^\p{Ll}+$/u.test(lexeme.text)) return false;
@@ -95,20 +107,25 @@ function startsSentence(previous: Token, gap: string, lexeme: Lexeme): boolean {
 }
 
 function startsClause(gap: string, lexeme: Lexeme): boolean {
-  return CLAUSE_CONJUNCTIONS.has(lexeme.key) || (gap !== " " && /[,;:()—–]| - /.test(gap));
+  const isConjunction = !lexeme.isContentWord && CLAUSE_CONJUNCTIONS.has(lexeme.key);
+  return isConjunction || (gap !== " " && /[,;:()—–]| - /.test(gap));
 }
 
-export function tokenize(source: string): TokenizedText {
+function groupBySentence(tokens: readonly Token[]): Token[][] {
+  const sentences: Token[][] = [];
+  for (const token of tokens) (sentences[token.sentenceIndex] ??= []).push(token);
+  return sentences;
+}
+
+export function tokenize(source: string, lexemeCache: LexemeCache): TokenizedText {
   const tokens: Token[] = [];
-  // Most words repeat, and stemming is the slowest step of the check.
-  const lexemesByText = new Map<string, Lexeme[]>();
   let sentenceIndex = 0;
   let clauseIndex = 0;
-  for (const match of source.matchAll(TOKEN)) {
-    let lexemes = lexemesByText.get(match[0]);
+  for (let match = TOKEN.exec(source); match; match = TOKEN.exec(source)) {
+    let lexemes = lexemeCache.get(match[0]);
     if (!lexemes) {
       lexemes = readLexemes(match);
-      lexemesByText.set(match[0], lexemes);
+      lexemeCache.set(match[0], lexemes);
     }
     for (const lexeme of lexemes) {
       const previous = tokens[tokens.length - 1];
@@ -123,7 +140,9 @@ export function tokenize(source: string): TokenizedText {
         stem: lexeme.stem,
         type: lexeme.type,
         isContentWord: lexeme.isContentWord,
+        hasCapital: lexeme.hasCapital,
         isCapitalized: lexeme.isCapitalized,
+        isUppercase: lexeme.isUppercase,
         gap,
         index: tokens.length,
         startOffset: match.index,
@@ -133,16 +152,14 @@ export function tokenize(source: string): TokenizedText {
       });
     }
   }
-  return { tokens, tokensByStem: groupBy(tokens, (token) => token.stem) };
+  return {
+    tokens,
+    sentences: groupBySentence(tokens),
+    tokensByStem: groupBy(tokens, (token) => token.stem),
+  };
 }
 
 /** Whether only a space or a hyphen separates `token` from the token before it. */
 export function isAttached(token: Token | undefined): token is Token {
   return token !== undefined && (token.gap === " " || /^[^\S\n]*$|^[-‑/]$/.test(token.gap));
-}
-
-export function groupBySentence(tokens: readonly Token[]): Token[][] {
-  const sentences: Token[][] = [];
-  for (const token of tokens) (sentences[token.sentenceIndex] ??= []).push(token);
-  return sentences;
 }

@@ -1,7 +1,6 @@
 import { getTokens, type AnalyzedText } from "../analysis/analyzeText";
 import { deduplicateBy } from "../analysis/collections";
 import { getQuantityPhrase } from "../analysis/describeQuantity";
-import { isUppercase } from "../analysis/extractNames";
 import { isYear } from "../analysis/extractQuantities";
 import { isAttached, type Token, type TokenRange } from "../analysis/tokenize";
 import { MINOR_WORDS } from "../vocabulary/grammar";
@@ -17,7 +16,7 @@ function isLink(tokens: readonly Token[], index: number): boolean {
 
 /** Whether `token` ends a name although it is no name alone: "Theresa May", "Foreign Secretary". */
 function isSuffix(token: Token | undefined): boolean {
-  if (!isAttached(token) || !token.isCapitalized || isUppercase(token)) return false;
+  if (!isAttached(token) || !token.isCapitalized || token.isUppercase) return false;
   return (
     TITLES.has(token.key) ||
     (!token.isContentWord && !MINOR_WORDS.has(token.key) && token.key !== "i")

@@ -1,4 +1,5 @@
 import { getSourceText, type AnalyzedText } from "../analysis/analyzeText";
+import { createLazy } from "../analysis/createLazy";
 import type { Token } from "../analysis/tokenize";
 import { toFindings, type Finding } from "./rule";
 
@@ -20,11 +21,18 @@ function findUnmatchedSentences(
   target: AnalyzedText,
   minShare: number,
 ): Token[][] {
-  const targetPrefixes = new Set([...target.tokensByStem.keys()].map(getPrefix));
+  const getTargetPrefixes = createLazy(
+    () => new Set([...target.tokensByStem.keys()].map(getPrefix)),
+  );
   return source.sentences.filter((sentence) => {
     const words = sentence.filter((token) => token.isContentWord || token.type === "number");
-    const newWordCount = words.filter((word) => !targetPrefixes.has(getPrefix(word.stem))).length;
-    return newWordCount >= MIN_NEW_WORD_COUNT && newWordCount >= words.length * minShare;
+    const minCount = Math.max(MIN_NEW_WORD_COUNT, words.length * minShare);
+    // Whole stems settle most sentences without the slower comparison of prefixes.
+    const absent = words.filter(({ stem }) => !target.tokensByStem.has(stem));
+    if (absent.length < minCount) return false;
+    return (
+      absent.filter(({ stem }) => !getTargetPrefixes().has(getPrefix(stem))).length >= minCount
+    );
   });
 }
 

@@ -21,6 +21,9 @@ describe("the bounds rule", () => {
     ["At least 40 came.", "40 or more came."],
     ["It rained over three days.", "It rained for three days."],
     ["It came in the run-up to the 2020 vote.", "It came ahead of the 2020 vote."],
+    ["It was tested during 45 flights.", "It was tested over 45 flights."],
+    ["Vans pollute more than the two-door cars.", "Vans pollute more than two-door cars."],
+    ["He ran 5 clubs and left.", "He ran 5 clubs and, under pressure, left."],
   ])("accepts %j rewritten as %j", (original, rewrite) => {
     expect(checkFacts(original, rewrite).violations).toEqual([]);
   });

@@ -1,5 +1,6 @@
 import type { AnalyzedText } from "../analysis/analyzeText";
 import { describeQuantity } from "../analysis/describeQuantity";
+import { SPAN_PREPOSITIONS } from "../vocabulary/grammar";
 import type { Bound } from "../vocabulary/numbers";
 import { compareBothWays, type Finding } from "./rule";
 
@@ -16,11 +17,16 @@ function findUnmatchedBounds(source: AnalyzedText, target: AnalyzedText): string
     const counterparts = target.quantitiesByKey.get(key);
     if (!counterparts) return [];
     const targetBounds = new Set(counterparts.flatMap(({ bound }) => bound?.label ?? []));
+    // "During 45 flights" shows that "over 45 flights" states no minimum.
+    const isSpan = counterparts.some(({ startIndex }) =>
+      SPAN_PREPOSITIONS.has(target.tokens[startIndex - 1]?.key ?? ""),
+    );
     return quantities
       .filter(({ bound }) => {
         if (!bound) return false;
         if (COMPATIBLE_BOUNDS[bound.label].some((label) => targetBounds.has(label))) return false;
-        const canBeOmitted = bound.isAmbiguous || bound.label === "exact";
+        const isPreposition = isSpan && source.tokens[bound.startIndex]?.key === "over";
+        const canBeOmitted = bound.isAmbiguous || isPreposition || bound.label === "exact";
         return targetBounds.size > 0 || !canBeOmitted;
       })
       .map((quantity) => describeQuantity(source, quantity));

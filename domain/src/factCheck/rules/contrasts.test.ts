@@ -20,6 +20,7 @@ describe("the contrasts rule", () => {
     ["Rents rose and wages fell.", "Wages dropped and rents climbed."],
     ["It is the worst storm in years.", "It is the strongest storm in years."],
     ["Flapping evolved after gliding did.", "Gliding came before flapping evolved."],
+    ["The strike won't end this week.", "The strike will continue this week."],
   ])("accepts %j rewritten as %j", (original, rewrite) => {
     expect(checkFacts(original, rewrite).violations).toEqual([]);
   });

@@ -20,6 +20,7 @@ describe("the dates rule", () => {
     ["The vote was in May.", "The May vote took place."],
     ["Protesters march on parliament.", "Protesters walk to parliament."],
     ["Sales beat last year.", "Sales beat the previous year."],
+    ["Today, the disease is rare.", "The disease is rare now."],
   ])("accepts %j rewritten as %j", (original, rewrite) => {
     expect(checkFacts(original, rewrite).violations).toEqual([]);
   });

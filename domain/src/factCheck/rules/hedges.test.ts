@@ -24,6 +24,8 @@ describe("the hedges rule", () => {
     ["He allegedly stole the van.", "He is accused of stealing the van."],
     ["The plant could close.", "The plant might close."],
     ["Theresa May spoke first.", "The first speaker was Theresa May."],
+    ["It was lit for visitors to see the art.", "It was lit so visitors could see the art."],
+    ["The drug was deemed a threat to health.", "The drug was thought to be a threat to health."],
   ])("accepts %j rewritten as %j", (original, rewrite) => {
     expect(checkFacts(original, rewrite).violations).toEqual([]);
   });

@@ -29,6 +29,8 @@ describe("the names rule", () => {
     ["The U.S. agreed.", "The United States agreed."],
     ["The World Health Organization agreed.", "The WHO agreed."],
     ["They met Zoë Brandt.", "They met Zoe Brandt."],
+    ["It hit South Dakotans hard.", "It hit people in South Dakota hard."],
+    ["They lost the congressional vote.", "They lost the vote in Congress."],
   ])("accepts %j rewritten as %j", (original, rewrite) => {
     expect(checkFacts(original, rewrite).violations).toEqual([]);
   });

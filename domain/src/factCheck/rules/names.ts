@@ -1,17 +1,27 @@
 import { getSourceText, type AnalyzedText } from "../analysis/analyzeText";
-import { isUppercase, type Name } from "../analysis/extractNames";
+import { createLazy } from "../analysis/createLazy";
+import type { Name } from "../analysis/extractNames";
 import { stemWord } from "../analysis/stemWord";
 import { type Token } from "../analysis/tokenize";
 import { MINOR_WORDS } from "../vocabulary/grammar";
-import { DESIGNATORS, NAME_VARIANTS } from "../vocabulary/names";
+import { DESIGNATORS, NAME_SUFFIXES, NAME_VARIANTS } from "../vocabulary/names";
 import { toFindings, type Finding } from "./rule";
 
 const MAX_ACRONYM_LENGTH = 5;
+const MIN_ROOT_LENGTH = 6;
 
-/** Stemming lets "Democrats" match "Democrat". */
-function normalizeName(token: Token): string {
-  const variant = NAME_VARIANTS.get(token.key);
-  return variant === undefined ? token.stem : stemWord(variant);
+/** Returns the stems that a word of a name can have: "Dakota" and "Dakotan", "St" and "Saint". */
+function getRelatedStems({ key, stem }: Token): string[] {
+  const variants = NAME_VARIANTS.find((spellings) => spellings.includes(key)) ?? [];
+  const derived = NAME_SUFFIXES.map((suffix) =>
+    stem.endsWith(suffix) ? stem.slice(0, -suffix.length) : key + suffix,
+  );
+  // Short names differ by a suffix too often: "Julia" and "Julian".
+  const related = [
+    ...variants,
+    ...derived.filter((word) => Math.min(word.length, key.length) >= MIN_ROOT_LENGTH),
+  ];
+  return [stem, ...related.map(stemWord)];
 }
 
 function getInitials(words: readonly Token[]): string {
@@ -21,13 +31,11 @@ function getInitials(words: readonly Token[]): string {
 /** Returns the acronyms of all runs of capitalised words, such as "who" and "fda". */
 function findPossibleAcronyms({ tokens }: AnalyzedText): Set<string> {
   const acronyms = new Set<string>();
-  let words: Token[] = [];
-  for (const token of tokens) {
-    if (MINOR_WORDS.has(token.key) || (words.length === 0 && !token.isCapitalized)) continue;
-    words = token.isCapitalized ? [...words, token].slice(-MAX_ACRONYM_LENGTH) : [];
-    for (let index = 0; index < words.length - 1; index++) {
-      acronyms.add(getInitials(words.slice(index)));
-    }
+  let initials = "";
+  for (const { key, isCapitalized } of tokens) {
+    if ((initials === "" && !isCapitalized) || MINOR_WORDS.has(key)) continue;
+    initials = isCapitalized ? (initials + key[0]).slice(-MAX_ACRONYM_LENGTH) : "";
+    for (let index = 0; index < initials.length - 1; index++) acronyms.add(initials.slice(index));
   }
   return acronyms;
 }
@@ -42,10 +50,8 @@ function findUnmatchedNames(
     ({ words }) => !words.every(({ key, stem }) => key !== "us" && target.tokensByStem.has(stem)),
   );
   if (candidates.length === 0) return [];
-  const targetWords = new Set(target.tokens.map(normalizeName));
   const targetPlaces = new Set(target.places.values());
-  const hasAcronym = candidates.some(({ words }) => words.some(isUppercase));
-  const targetAcronyms = hasAcronym ? findPossibleAcronyms(target) : new Set<string>();
+  const getTargetAcronyms = createLazy(() => findPossibleAcronyms(target));
 
   function hasWord(word: Token): boolean {
     const place = source.places.get(word.index);
@@ -53,12 +59,14 @@ function findUnmatchedNames(
     // The pronoun "us" does not keep "US".
     if (word.key === "us") return false;
     if (DESIGNATORS.has(word.key)) return true;
-    return (
-      targetWords.has(normalizeName(word)) || (isUppercase(word) && targetAcronyms.has(word.key))
-    );
+    if (getRelatedStems(word).some((stem) => target.tokensByStem.has(stem))) return true;
+    return word.isUppercase && getTargetAcronyms().has(word.key);
   }
   function isAbbreviated({ words }: Name): boolean {
-    return target.tokensByStem.get(stemWord(getInitials(words)))?.some(isUppercase) ?? false;
+    return (
+      target.tokensByStem.get(stemWord(getInitials(words)))?.some((token) => token.isUppercase) ??
+      false
+    );
   }
 
   return candidates

@@ -1,26 +1,25 @@
 import type { AnalyzedText } from "../analysis/analyzeText";
-import { stemWord } from "../analysis/stemWord";
 import type { Token } from "../analysis/tokenize";
 import { compareBothWays, type Finding } from "./rule";
 
-const PREFIXED_WORD = /^(?:un|non|dis|in|im|il|ir)(\p{L}{4,30})$/u;
+const PREFIXED_STEM = /^(?:un|non|dis|in|im|il|ir)([a-z]{3,30})$/;
 
-/** Returns `stem` between the keys of the tokens around `token`. */
-function getSlot({ tokens }: AnalyzedText, token: Token, stem: string): string {
-  return `${tokens[token.index - 1]?.key} ${stem} ${tokens[token.index + 1]?.key}`;
+/** Returns the keys of the tokens around `token`. */
+function getSlot({ tokens }: AnalyzedText, token: Token): string {
+  return `${tokens[token.index - 1]?.key} ${tokens[token.index + 1]?.key}`;
 }
 
 function findUnmatchedPrefixes(source: AnalyzedText, target: AnalyzedText): string[] {
-  return source.tokens
-    .filter((token) => {
-      if (target.tokensByStem.has(token.stem)) return false;
-      const base = PREFIXED_WORD.exec(token.key)?.[1];
-      if (base === undefined) return false;
-      const stem = stemWord(base);
-      const slot = getSlot(source, token, stem);
-      return target.tokensByStem.get(stem)?.some((other) => getSlot(target, other, stem) === slot);
-    })
-    .map((token) => token.text);
+  const unmatched: string[] = [];
+  for (const stem of source.tokensByStem.keys()) {
+    const base = PREFIXED_STEM.exec(stem)?.[1];
+    if (base === undefined || target.tokensByStem.has(stem)) continue;
+    const slots = new Set(target.tokensByStem.get(base)?.map((token) => getSlot(target, token)));
+    for (const token of source.tokensByStem.get(stem) ?? []) {
+      if (token.isContentWord && slots.has(getSlot(source, token))) unmatched.push(token.text);
+    }
+  }
+  return unmatched;
 }
 
 /** A word neither gains nor loses a negative prefix: "was unarmed" is not "was armed". */

@@ -30,6 +30,10 @@ describe("the numbers rule", () => {
     ["Two drivers stopped.", "Both drivers stopped."],
     ["It is one of the worst storms.", "It is among the worst storms."],
     ["Lawyers and nurses met.", "The two groups, lawyers and nurses, met."],
+    [
+      "Add 5 eggs to 7 cups. Beat the 5 eggs.",
+      "Take 7 cups. Add 5 eggs to the 7 cups and beat them.",
+    ],
   ])("accepts %j rewritten as %j", (original, rewrite) => {
     expect(checkFacts(original, rewrite).violations).toEqual([]);
   });

@@ -24,12 +24,27 @@ function countStatements(text: AnalyzedText, key: string): number {
   return text.quantitiesByKey.get(key)?.length ?? 0;
 }
 
-/** Returns the numbers of `source` that `target` also states, but less often. */
-function findLessFrequent(source: AnalyzedText, target: AnalyzedText): Quantity[] {
-  return source.quantities.filter(({ key, isOptional }) => {
-    const targetCount = countStatements(target, key);
-    return !isOptional && targetCount > 0 && targetCount < countStatements(source, key);
-  });
+/** Returns the stems beside a number, which identify its place in a statement. */
+function getSlot({ tokens }: AnalyzedText, { startIndex, endIndex }: Quantity): string {
+  return `${tokens[startIndex - 1]?.stem} ${tokens[endIndex]?.stem}`;
+}
+
+/** Returns the repeated numbers of `original` that another number replaced in one place. */
+function findReplacedRepetitions(original: AnalyzedText, rewrite: AnalyzedText): Quantity[] {
+  const getSurplus = ({ key }: Quantity): number =>
+    countStatements(rewrite, key) - countStatements(original, key);
+  const gainedSlots = new Set(
+    rewrite.quantities
+      .filter((quantity) => getSurplus(quantity) > 0)
+      .map((quantity) => getSlot(rewrite, quantity)),
+  );
+  return original.quantities.filter(
+    (quantity) =>
+      !quantity.isOptional &&
+      rewrite.quantitiesByKey.has(quantity.key) &&
+      getSurplus(quantity) < 0 &&
+      gainedSlots.has(getSlot(original, quantity)),
+  );
 }
 
 /** Every number keeps its value, digits stay digits, and no number is added. */
@@ -50,9 +65,7 @@ export function checkNumbers(original: AnalyzedText, rewrite: AnalyzedText): Fin
     const stem = getCountedStem(rewrite, quantity);
     return !isDerivedCount(quantity) || (stem !== undefined && countedStems.has(stem));
   });
-  // A repetition may come or go, but one of each means that a number replaced another.
-  const hasGainedNumber = unknown.length > 0 || findLessFrequent(rewrite, original).length > 0;
-  const replaced = hasGainedNumber ? findLessFrequent(original, rewrite) : [];
+  const replaced = findReplacedRepetitions(original, rewrite);
   return [
     ...toFindings(
       "missing",

@@ -1,7 +1,7 @@
 import { getNeighbors, getSourceText, type AnalyzedText } from "../analysis/analyzeText";
 import { groupBy } from "../analysis/collections";
 import { describeQuantity } from "../analysis/describeQuantity";
-import type { Quantity } from "../analysis/extractQuantities";
+import { isYear, type Quantity } from "../analysis/extractQuantities";
 import { findPhrases, indexPhrases, type PhraseMatch } from "../analysis/phrases";
 import { isAttached, type Token } from "../analysis/tokenize";
 import { OUTCOMES } from "../vocabulary/outcomes";
@@ -18,7 +18,7 @@ const EXPRESSION_INDEXES = new Map(
     ]),
   ]),
 );
-const COUNT_CONTEXT_RADIUS = 7;
+const COUNT_CONTEXT_RADIUS = 5;
 
 function findExpressions(text: AnalyzedText, outcome: string): PhraseMatch<Certainty>[] {
   const index = EXPRESSION_INDEXES.get(outcome);
@@ -48,13 +48,19 @@ function findDetachedCounts(
   statements: readonly PhraseMatch<string>[],
   replacements: readonly Token[],
 ): Quantity[] {
-  const statementIndexes = new Set(statements.map((statement) => statement.startIndex));
+  const nearbyIndexes = new Set(
+    statements
+      .flatMap((range) => getNeighbors(original, range, COUNT_CONTEXT_RADIUS, "clauseIndex"))
+      .map((token) => token.index),
+  );
   const sentenceIndexes = new Set(replacements.map((token) => token.sentenceIndex));
 
   function countsOutcome(quantity: Quantity): boolean {
     if (quantity.isOptional || quantity.unit !== undefined) return false;
-    const neighbors = getNeighbors(original, quantity, COUNT_CONTEXT_RADIUS, "clauseIndex");
-    return neighbors.some(({ index }) => statementIndexes.has(index));
+    // A year, and the modifier in "a two-car crash", count no people.
+    const isModifier = original.tokens[quantity.endIndex]?.gap === "-";
+    if (isModifier || isYear(quantity, original.tokens)) return false;
+    return nearbyIndexes.has(quantity.startIndex);
   }
   // A count that ends its clause, as in "some reports say 200", leaves the outcome implied.
   function isDetached({ endIndex }: Quantity): boolean {
@@ -62,10 +68,9 @@ function findDetachedCounts(
     return isAttached(next) && !sentenceIndexes.has(next.sentenceIndex);
   }
 
-  return [...original.quantitiesByKey].flatMap(([key, quantities]) => {
-    const count = quantities.find(countsOutcome);
-    return count && rewrite.quantitiesByKey.get(key)?.every(isDetached) ? [count] : [];
-  });
+  return original.quantities
+    .filter(countsOutcome)
+    .filter(({ key }) => rewrite.quantitiesByKey.get(key)?.every(isDetached));
 }
 
 function findSoftened(original: AnalyzedText, rewrite: AnalyzedText): string[] {

@@ -22,6 +22,7 @@ describe("the reassurance rule", () => {
   it.each([
     ["The crew landed safely.", "The crew landed and is safe."],
     ["The fire has been contained.", "The fire is under control."],
+    ["There is no shame in asking.", "Asking is nothing to be ashamed of."],
   ])("accepts %j rewritten as %j", (original, rewrite) => {
     expect(checkFacts(original, rewrite).violations).toEqual([]);
   });

@@ -57,10 +57,11 @@ function readRoleAfterVerb(text: AnalyzedText, name: Name): Role[] {
 }
 
 function findRoles(text: AnalyzedText): Role[] {
-  return text.names.flatMap((name) => [
-    ...readRoleBeforeVerb(text, name),
-    ...readRoleAfterVerb(text, name),
-  ]);
+  const roles: Role[] = [];
+  for (const name of text.names) {
+    roles.push(...readRoleBeforeVerb(text, name), ...readRoleAfterVerb(text, name));
+  }
+  return roles;
 }
 
 /** Who did what to whom is not reversed: "Iran accused Iraq" is not "Iraq accused Iran". */

@@ -1,4 +1,4 @@
-import { getNeighbors, getSourceText, getTokens, type AnalyzedText } from "../analysis/analyzeText";
+import { getNeighbors, getSourceText, type AnalyzedText } from "../analysis/analyzeText";
 import { groupBy } from "../analysis/collections";
 import { getQuantityPhrase } from "../analysis/describeQuantity";
 import { indexPhrases, matchPhrase } from "../analysis/phrases";
@@ -23,27 +23,23 @@ const OUTCOME_INDEX = indexPhrases(
 );
 
 /** Returns the words that describe the value at `range`: its clause, up to the next value. */
-function getDescribingWords(
-  text: AnalyzedText,
-  range: TokenRange,
-  valueTokens: ReadonlySet<Token>,
-): Token[] {
+function getDescribingWords(text: AnalyzedText, range: TokenRange): Token[] {
   const clause = getNeighbors(text, range, COUNT_CONTEXT_RADIUS, "clauseIndex");
   // A number between commas, as in "Swift, 29, said", belongs to the word before it.
   if (clause.length === 0) return text.tokens.slice(range.startIndex - 1, range.startIndex);
-  const valueIndexes = clause.filter((token) => valueTokens.has(token)).map(({ index }) => index);
-  const lowerIndex = Math.max(...valueIndexes.filter((index) => index < range.startIndex));
-  const upperIndex = Math.min(...valueIndexes.filter((index) => index >= range.endIndex));
+  let [lowerIndex, upperIndex] = [-1, Infinity];
+  for (const { index } of clause) {
+    if (!text.valueIndexes.has(index)) continue;
+    if (index < range.startIndex) lowerIndex = index;
+    else upperIndex = Math.min(upperIndex, index);
+  }
   return clause.filter(({ index }) => index > lowerIndex && index < upperIndex);
 }
 
 function getValueMentions(text: AnalyzedText): Mention[] {
   const quantities = text.quantities.filter((quantity) => !quantity.isOptional);
-  const valueTokens = new Set(
-    [...quantities, ...text.dates].flatMap((range) => getTokens(text.tokens, range)),
-  );
   function getFeatures(range: TokenRange): string[] {
-    const features = getDescribingWords(text, range, valueTokens)
+    const features = getDescribingWords(text, range)
       .filter((token) => token.isContentWord)
       // "Died" and "killed" are one feature, so a swap cannot hide behind a synonym.
       .map(({ index, stem }) => matchPhrase(text.tokens, index, OUTCOME_INDEX)?.label ?? stem);
@@ -81,22 +77,32 @@ function isInterchangeable(
 }
 
 /** A name's role shows in the adjacent words and their side: "X sued" is not "sued X". */
-function getNameMentions(text: AnalyzedText, keysByWord: ReadonlyMap<string, string>): Mention[] {
-  return text.names.flatMap((name) => {
-    const [previous, next] = [text.tokens[name.startIndex - 1], text.tokens[name.endIndex]];
-    if (isInterchangeable(text.tokens, name)) return [];
-    const neighbors = getNeighbors(text, name, 2, "clauseIndex");
-    const before = neighbors.filter((token) => token.index < name.startIndex);
-    const after = isAttached(next) ? neighbors.slice(before.length) : [];
-    const features: string[] = [];
-    if (previous?.isContentWord) features.push(`${previous.stem} _`);
-    if (next?.isContentWord && after.length > 0) features.push(`_ ${next.stem}`);
-    if (before.length === 2) features.push(`${before[0]?.stem} ${before[1]?.stem} _`);
-    if (after.length === 2) features.push(`_ ${after[0]?.stem} ${after[1]?.stem}`);
-    const key = keysByWord.get(text.tokens[name.endIndex - 1]?.key ?? "");
-    if (key === undefined) return [];
-    return [{ key, range: name, features }];
-  });
+function getNameFeatures(tokens: readonly Token[], { startIndex, endIndex }: TokenRange): string[] {
+  const [beforePrevious, previous] = [tokens[startIndex - 2], tokens[startIndex - 1]];
+  const [next, afterNext] = [tokens[endIndex], tokens[endIndex + 1]];
+  const clauseIndex = tokens[startIndex]?.clauseIndex;
+  const features: string[] = [];
+  if (previous?.isContentWord) features.push(`${previous.stem} _`);
+  if (beforePrevious?.clauseIndex === clauseIndex) {
+    features.push(`${beforePrevious?.stem} ${previous?.stem} _`);
+  }
+  if (!isAttached(next) || next.clauseIndex !== clauseIndex) return features;
+  if (next.isContentWord) features.push(`_ ${next.stem}`);
+  if (afterNext?.clauseIndex === clauseIndex) features.push(`_ ${next.stem} ${afterNext.stem}`);
+  return features;
+}
+
+function getNameMentions(
+  { tokens, names }: AnalyzedText,
+  keysByWord: ReadonlyMap<string, string>,
+): Mention[] {
+  const mentions: Mention[] = [];
+  for (const name of names) {
+    const key = keysByWord.get(tokens[name.endIndex - 1]?.key ?? "");
+    if (key === undefined || isInterchangeable(tokens, name)) continue;
+    mentions.push({ key, range: name, features: getNameFeatures(tokens, name) });
+  }
+  return mentions;
 }
 
 /** Maps each word of a name to the longest name that has it, so "Ford" is "Ford Motor Company". */

@@ -18,7 +18,6 @@ export const CATEGORIES = [
   // People
   `man*, male*, boy*, gentleman | woman*, female*, girl*`,
   `he, his, him, himself, mr | she, her, herself, mrs, ms`,
-  `human* | animal*, livestock, poultry, bird* | robot*`,
   `driver*, motorist* | passenger* | pedestrian* | cyclist*`,
   `conservative*, tory* | labour | liberal* | democrat* | republican* | socialist*`,
   `adult* | child*, kid*, baby*, infant*`,
@@ -31,8 +30,6 @@ export const CATEGORIES = [
     | journalist*, reporter* | police, policeman, cop, cops | soldier*, troops, army | firefighter*
     | pilot* | farmer* | engineer* | tourist* | priest* | chef* | actor*, actress* | singer*
     | painter* | player*, footballer* | coach, coaches | referee* | astronaut*`,
-  `astronomer* | biologist* | chemist* | physicist* | geologist* | archaeologist* | economist*
-    | historian* | mathematician* | psychologist*`,
 
   // Time and place
   `morning*, dawn | afternoon* | evening*, night*, overnight`,
@@ -42,7 +39,7 @@ export const CATEGORIES = [
   `school* | university*, college* | hospital*, clinic* | prison*, jail* | church* | mosque*
     | synagogue* | hotel* | restaurant*, cafe* | airport* | factory* | museum* | stadium*
     | library* | supermarket* | embassy*`,
-  `river* | lake* | sea, ocean* | beach* | cliff*, clifftop* | mountain* | forest*, woods | desert`,
+  `river* | lake* | sea, ocean* | beach* | cliff* | mountain* | forest*, woods | desert`,
   `planet* | star, stars | galaxy* | moon* | comet* | asteroid* | black hole*`,
 
   // Things and amounts
@@ -60,3 +57,9 @@ export const CATEGORIES = [
   `football, soccer | rugby | cricket | tennis | golf | basketball | baseball | hockey | boxing`,
   `book, books, novel | film, films, movie* | song*, album* | painting, paintings`,
 ];
+
+/** Details that no rewording implies: colour, material, time of day, identity and manner. */
+export const SPECIFICS = `red, blue, green, yellow, black, white, gold, silver, copper, iron, steel,
+  coal, wooden, plastic, morning, afternoon, evening, night, male, female, elderly, teenage,
+  pregnant, armed, unarmed, drunk, masked, homeless, wealthy, illegal, illegally, stolen,
+  accidentally, deliberately, secretly, unanimously, voluntarily, temporarily, permanently`;

@@ -48,12 +48,15 @@ export const RELATIVE_DATES: [label: string, phrases: string][] = [
 ];
 
 /** Phrases that can replace a relative date, but may also count from another event. */
-export const RELATIVE_DATE_PARAPHRASES = PERIODS.flatMap((period): [string, string][] => [
-  [
-    `last ${period}`,
-    `previous ${period}, prior ${period}, past ${period}, ${period} ago, ${period} earlier,
+export const RELATIVE_DATE_PARAPHRASES: [label: string, phrases: string][] = [
+  ["today", `now, nowadays, currently, these days, at present`],
+  ...PERIODS.flatMap((period): [string, string][] => [
+    [
+      `last ${period}`,
+      `previous ${period}, prior ${period}, past ${period}, ${period} ago, ${period} earlier,
     ${period} before`,
-  ],
-  [`this ${period}`, `current ${period}`],
-  [`next ${period}`, `following ${period}, coming ${period}, ${period} later, ${period} ahead`],
-]);
+    ],
+    [`this ${period}`, `current ${period}`],
+    [`next ${period}`, `following ${period}, coming ${period}, ${period} later, ${period} ahead`],
+  ]),
+];

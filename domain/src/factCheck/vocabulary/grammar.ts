@@ -23,6 +23,14 @@ export const CLAUSE_CONJUNCTIONS = parseSet(`and, but, while, whereas, although,
 
 export const COORDINATORS = parseSet(`and, or, nor, with, vs, v, versus`);
 
+export const NEGATORS = parseSet(`not, no, never, without`);
+
+/** Prepositions that mean the same as "over" in "over 30 games". */
+export const SPAN_PREPOSITIONS = parseSet(`during, across, throughout, through`);
+
+/** Prepositions between a change and its amount: "fell by 5%", "a fall of 5%". */
+export const CHANGE_PREPOSITIONS = parseSet(`by, of, to, from`);
+
 export const DETERMINERS = parseSet(`a, an, the, this, that, its, our, their, his, her, any`);
 
 /** Verbs whose subject can also follow them: "Ana met Ben" and "Ben met Ana", "said Ana". */

@@ -1,4 +1,4 @@
-import { parseSet, parseVariants } from "./parseList";
+import { parseList, parseSet } from "./parseList";
 
 /** Capitalised beside a name, but a rewrite may abbreviate, expand or drop them. */
 export const TITLES =
@@ -12,18 +12,18 @@ export const TITLES =
 
 /** Words that a longer name often loses: "the Labour Party" is also "Labour". */
 export const DESIGNATORS = parseSet(
-  `party, company, group, corporation, limited, holdings, fc, club`,
+  `party, company, group, corporation, limited, holdings, fc, club, agency, news, newspaper, magazine, airlines, province, region`,
 );
 
 /** Capitalised by convention without naming anything. */
 export const CAPITALIZED_COMMON_WORDS = parseSet(`tv, ok, internet, web, government, police, number,
-  id, god, q`);
+  id, god, earth`);
 
 /** Words that open a sentence before a name without being part of it: "Furious Trump". */
 export const DESCRIPTORS = parseSet(`former, ex, late, young, veteran, fellow, rival, star, singer,
   actor, actress, author, boss, striker, manager, owner, founder, teen, teenager, brave, tragic,
   angry, evil, hero, monster, killer, huge, giant, big, top, senior, last, next, later, earlier,
-  today, yesterday, enter, meet, remember, watch, see, ask, take, nearby, central, northern,
+  today, yesterday, meet, watch, see, ask, take, nearby, central, northern,
   southern, eastern, western, rural, local, downtown, coastal, defiant, desperate, livid, shock,
   horror, fury, chaos, terror, panic, savage, brutal, fierce, strong, severe, heavy, major, first,
   anti, pro, non, pre, post, sad, poor, proud, plus, perhaps, maybe, thus, unlike, alongside`);
@@ -57,9 +57,14 @@ export const PRONOUNCEABLE_ACRONYMS = parseSet(`us, nasa, nato, fifa, uefa, opec
   fema, isis, asean, covid, aids, noaa, iaea, nafta, brics, nasdaq, ebitda, ieee, naacp, swat`);
 
 /** Irregular or abbreviated spellings of a word within a name. */
-export const NAME_VARIANTS = parseVariants(`saint st, mount mt, fort ft, centre center,
+export const NAME_VARIANTS = parseList(`saint st, mount mt, fort ft, centre center,
   north northern, south southern, east eastern, west western,
-  democrat democratic, defence defense, organisation organization, labour labor, harbour harbor, department dept`);
+  democrat democratic, defence defense, organisation organization, labour labor, harbour harbor, department dept`).map(
+  (spellings) => spellings.split(" "),
+);
+
+/** Endings that turn a name into its adjective or inhabitant: "Dakotan", "congressional". */
+export const NAME_SUFFIXES = parseList(`n, an, ian, er, ional, ary`);
 
 /** Places, each with its aliases and demonyms. These are names in any position. */
 export const PLACES = [
@@ -84,7 +89,8 @@ export const PLACES = [
     pakistan pakistani*; palestine palestinian*; peru peruvian*; philippines philippine filipino*;
     poland polish; portugal portuguese; qatar qatari*; romania romanian*; russia russian*;
     scotland scottish scot scots; serbia serbian*; singapore singaporean*; somalia somali*;
-    spain spanish spaniard*; sudan sudanese; sweden swedish swede*; antarctica antarctic; switzerland swiss; syria syrian*;
+    spain spanish spaniard*; sudan sudanese; sweden swedish swede*;
+    antarctica antarctic; switzerland swiss; syria syrian*;
     taiwan taiwanese; thailand thai; turkey turkiye turkish; uganda ugandan*; ukraine ukrainian*;
     venezuela venezuelan*; vietnam vietnamese; wales welsh; yemen yemeni*; zimbabwe zimbabwean*;
     albania albanian*; algeria algerian*; angola angolan*; armenia armenian*; azerbaijan azerbaijani*;

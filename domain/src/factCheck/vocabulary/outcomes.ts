@@ -14,7 +14,7 @@ export const OUTCOMES: Record<string, OutcomeVocabulary> = {
       lose* his life, lose* her life, lives lost, lives were lost, loss of life, pass* away`,
     possible: `lethal, massacre*, slaughter*, execute*, execution*, killer*,
       murderer*, body*, remains, lives, life lost, cost* a life, toll, passing, demise, the late, funeral*, mourn*, casualty*,
-      not survive, deceased, mortality, gunned down, bloodbath, carnage, victim*, loss of`,
+      survive*, deceased, mortality, gunned down, bloodbath, carnage, victim*, loss of`,
   },
   injury: {
     definite: `injure*, injury*, wounded, wounding, wounds, maim*`,
@@ -64,8 +64,8 @@ export const OUTCOMES: Record<string, OutcomeVocabulary> = {
   },
   jobLoss: {
     definite: `layoff*, laid off, lay* off, sacked, redundancies, made redundant, job cuts,
-      job losses, no longer have a job, lose* their job*, lose* his job, lose* her job`,
-    possible: `fire*, sack*, dismiss*, dismissal*, axe*, let go, job*, cut*, redundancy, oust*,
+      job losses, lose* their job*, lose* his job, lose* her job`,
+    possible: `no longer, fire*, sack*, dismiss*, dismissal*, axe*, let go, job*, cut*, redundancy, oust*,
       remove*, eliminate*, out of work`,
   },
   evacuation: {
@@ -78,11 +78,11 @@ export const OUTCOMES: Record<string, OutcomeVocabulary> = {
 export const OUTCOME_IDIOMS = `dead heat, dead end, dead last, dead wrong, dead set, dead of night,
   dead in the water, drop dead, death spiral, death knell, death blow, death trap, death stare,
   scared to death, bored to death, kiss of death, sudden death, die* down, die* out, die hard,
-  dying to, to die for, kill* off, kill* time, kill* it,  make* a killing, drown* out, drown* in debt, fatal flaw, fatal blow,
+  dying to, to die for, kill* off, kill* time, kill* it, make* a killing, drown* out, drown* in debt, fatal flaw, fatal blow,
   insult to injury, injury time, guilty pleasure*, feel* guilty, cardiac arrest`;
 
 /** Things that are "killed" or "dead" only figuratively. */
 export const FIGURATIVE_VICTIMS = parseSet(`bill, plan, plans, deal, proposal, project, scheme, law,
   measure, policy, merger, talks, idea, dream, dreams, hope, hopes, chances, career, mood, momentum,
-  business, businesses, industry, economy, market, trade, jobs, growth, competition, street, game,
+  business, businesses, industry, economy, market, trade, jobs, growth, competition, game,
   story, rumours, rumors, app, product, feature, service, engine, battery, power, lights`);

@@ -14,14 +14,14 @@ export const NEGATION: QualifierVocabulary = {
     absent, deny*, denial, refuse*, refusal, decline*, fail*, failure, reject*, dismiss*, rule* out,
     stop*, prevent*, avoid*, ban*, bar*, block*, ignore*, skip*, miss*, lose*, cease*, halt*,
     yet to, still to, anything but, far from, short of, rather than, instead of, free of, less than, zero,
-    only, nowhere, impossible, unable, unlikely, unclear, unknown, uncertain, unhurt, unharmed,
-    uninjured, unchanged, unaffected, unavailable, unaware, unwilling, unconfirmed, undisclosed,
-    unnamed, unidentified, unexplained, unanswered, unsuccessful, unsafe, unless, until, pending,
+    only, nowhere, except, apart from, other than, aside from, exempt*, empty, resist*,
+    reluctant, last, wrong, false, impossible, unable, unlikely, unclear, unknown, uncertain, unaware, unsuccessful,
+    unsafe, unless, until, pending,
     await*, against, oppose*, doubt*, withhold*, withheld, escape*, out of, off, first, new`,
-  idioms: `not only, not just, no doubt, no wonder, no joke, no matter, no less, no fewer,
+  idioms: `not only, not just, no doubt, no wonder, no matter, no less, no fewer,
     no more than, not more than, not less than, not least, or not, nothing short of, nothing but,
-    none other, never mind, not to mention, not believe, no choice but, no option but, if not,
-    never before, like never, second to none, not long, not yet over`,
+    none other, never mind, not to mention, no choice but, no option but, if not,
+    never before, like never, second to none, not long`,
 };
 
 export const ALLEGATION: QualifierVocabulary = {
@@ -29,18 +29,21 @@ export const ALLEGATION: QualifierVocabulary = {
     unconfirmed, unverified, rumoured, rumored, accused of`,
   equivalents: `allege*, allegation*, accuse*, accusation*, claim*, suspect*, suspicion*, said to,
     reported, reports, believed, thought to, apparent, apparently, supposed, rumour*, rumor*,
-    charged, charges, possible, not confirmed, not been confirmed, not been verified, according to`,
+    charged, charges, possible, not confirmed, not been confirmed, not been verified, according to,
+    he says, she says, they say`,
   idioms: `as suspected`,
 };
 
 export const UNCERTAINTY: QualifierVocabulary = {
   markers: `may, might, could, possibly, probably, likely, perhaps, potentially, apparently,
-    arguably, presumably, seemingly, appear* to, seem* to, expected to, believed to, thought to, feared, hinted, is considering, are considering`,
+    arguably, presumably, seemingly, appear* to, seem* to, expected to, believed to, thought to, feared,
+    is considering, are considering`,
   equivalents: `can, would, should, maybe, possible, possibility, potential, probable, likelihood,
     unlikely, apparent, appear*, seem*, look*, expect*, expectation*, anticipate*, predict*,
     project*, forecast*, foresee*, estimate*, believe*, think*, fear*, worry*, concern*, suggest*,
     hint*, imply*, indicate*, signal*, risk*, chance*, threaten*, set to, due, poised, on track,
-    on course, plan*, consider*, weigh*, mull*, explore*, think* about, look* at, is to, are to, slated, scheduled, aim*, hope*, able, allow*, if, whether, suspect*, said to, reportedly`,
+    on course, plan*, consider*, weigh*, mull*, explore*, think* about, look* at, is to, are to, slated, scheduled, aim*, hope*, able, allow*, if, whether, suspect*, said to, reportedly,
+    ability, capable, power to, enable*, deem*, regard*, seen as, viewed as`,
   idioms: `could not, could hardly, could barely, could see, could hear, could be seen, could be heard, could only, you may,
     you might, you could, may as well, might as well`,
 };
