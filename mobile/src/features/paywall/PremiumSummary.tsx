@@ -23,7 +23,7 @@ export function PremiumSummary({ outcome }: { outcome: TransactionOutcome | null
   const openUrl = useOpenUrl();
   return (
     <PaywallLayout
-      title="Room to read and to listen"
+      title="More room, every day"
       introduction="Thank you for supporting Softspoken."
       outcome={outcome === "purchased" || outcome === "restored" ? outcome : null}
       footer={<Button label="Done" onPress={goBack} />}

@@ -63,6 +63,7 @@ export function MutedWordsScreen(): ReactNode {
         <View className="flex-1">
           <TextField
             label="Word or phrase"
+            placeholder="Add a word"
             value={input}
             error={error}
             autoCapitalize="none"
