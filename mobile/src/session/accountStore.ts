@@ -22,6 +22,8 @@ interface AccountState {
   sentCode: SentCode | null;
   /** Opens the stored account, if there is one. */
   start: () => Promise<void>;
+  /** Closes the session, and so stops its audio, without signing out. */
+  stop: () => Promise<void>;
   requestCode: (email: string) => Promise<void>;
   signIn: (email: string, code: string) => Promise<void>;
   signOut: () => Promise<void>;
@@ -127,6 +129,12 @@ export function createAccountStore(services: Services): AccountStore {
         set({ status: "failed" });
       }
     },
+
+    stop: () =>
+      enqueueTask(async () => {
+        await get().session?.close();
+        set({ status: "loading", session: null });
+      }),
 
     async requestCode(email) {
       // A reader who goes back and enters the same address continues with the code already sent.

@@ -49,9 +49,3 @@ function useTextHash(text: string): string | null {
   }, [device, text]);
   return result?.text === text ? result.hash : null;
 }
-
-/** Android can keep the process alive after the reader swipes the app away, but unmounts its views. */
-export function useStopPlaybackOnUnmount(): void {
-  const { player } = useSession();
-  useEffect(() => player.getState().close, [player]);
-}

@@ -18,12 +18,16 @@ import { StorageErrorScreen } from "./ErrorScreens";
 export function RootLayout(): ReactNode {
   const services = useServices();
   const [accountStore] = useState(() => createAccountStore(services));
-  const { status, session, start } = useStore(accountStore);
+  const { status, session, start, stop } = useStore(accountStore);
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const themePreference = useThemePreference(session);
   const isLoading = status === "loading" || (!areFontsLoaded && !fontError);
 
-  useEffect(() => void start(), [start]);
+  useEffect(() => {
+    void start();
+    // Android can keep the process alive after the reader swipes the app away, but unmounts its views.
+    return () => void stop();
+  }, [start, stop]);
   useEffect(() => services.device.setColorScheme(themePreference), [services, themePreference]);
   useEffect(() => {
     if (!isLoading) void hideAsync();
