@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 import type { ColorName } from "../../theme/colors";
 import { useColors } from "../../theme/Theme";
+import { getDirectionStyle } from "./textDirection";
 
 const VARIANT_CLASSES = {
   title: "font-serif-medium text-title",
@@ -34,11 +35,12 @@ export function Text({
   ...props
 }: TextProps): ReactNode {
   const colors = useColors();
+  const directionStyle = typeof props.children === "string" && getDirectionStyle(props.children);
   return (
     <NativeText
       maxFontSizeMultiplier={2}
       className={`${VARIANT_CLASSES[variant]} ${className}`}
-      style={[{ color: colors[color] }, style]}
+      style={[{ color: colors[color] }, directionStyle, style]}
       {...props}
     />
   );

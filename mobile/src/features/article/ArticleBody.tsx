@@ -12,13 +12,12 @@ import { Skeleton } from "../../components/ui/Skeleton";
 import { Text } from "../../components/ui/Text";
 import type { StoryVersion } from "../rewrite/useStoryVersion";
 import { ArticleEnding } from "./ArticleEnding";
-import { getDirectionStyle } from "./textDirection";
 
 const FALLBACK_LABELS = { all: "Left as written", part: "Partly left as written" };
 
 function Paragraph({ text, fallback }: RewrittenParagraph): ReactNode {
   const content = (
-    <Text selectable variant="articleBody" style={getDirectionStyle(text)}>
+    <Text selectable variant="articleBody">
       {text}
     </Text>
   );

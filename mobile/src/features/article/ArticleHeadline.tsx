@@ -4,7 +4,6 @@ import { FadeIn } from "../../components/ui/FadeIn";
 import { Skeleton } from "../../components/ui/Skeleton";
 import { Text } from "../../components/ui/Text";
 import type { StoryVersion } from "../rewrite/useStoryVersion";
-import { getDirectionStyle } from "./textDirection";
 
 const CHARACTERS_PER_LINE = 30;
 /** A longer headline is set smaller, so that the story still starts on the first screen. */
@@ -34,7 +33,6 @@ export function ArticleHeadline({
         role="heading"
         testID="article-headline"
         variant={title.length > LONG_HEADLINE_LENGTH ? "cardTitle" : "headline"}
-        style={getDirectionStyle(title)}
       >
         {title}
       </Text>

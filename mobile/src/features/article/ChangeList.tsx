@@ -6,7 +6,7 @@ import { ListGroup, SectionLabel } from "../../components/ui/ListGroup";
 import { Text } from "../../components/ui/Text";
 import { formatCount } from "./articleText";
 import { compareWords } from "./compareWords";
-import { getDirectionStyle } from "./textDirection";
+import { getDirectionStyle } from "../../components/ui/textDirection";
 
 /** Only the visible passages are compared, so a long article opens as fast as a short one. */
 const PAGE_SIZE = 8;
