@@ -72,7 +72,7 @@ function restrictImports(files, patterns, ignores = []) {
 }
 
 export default defineConfig([
-  globalIgnores(["**/dist", "**/.expo", "dev/.state", "{dev,mobile}/{android,ios}", "e2e/output"]),
+  globalIgnores(["**/dist", "**/.expo", "dev/state", "{dev,mobile}/{android,ios}", "e2e/output"]),
   expoConfig,
   {
     files: ["**/*.{js,cjs,mjs}"],
