@@ -3,8 +3,8 @@ import type { ReactNode } from "react";
 import { IconButton } from "../../components/ui/IconButton";
 import { Text } from "../../components/ui/Text";
 import { TopBar } from "../../components/ui/TopBar";
+import { formatCount } from "../../formatCount";
 import { useUsage } from "../paywall/useEntitlement";
-import { formatCount } from "./articleText";
 import { usePublisherLink } from "./usePublisherLink";
 
 function RewritesLeft(): ReactNode {

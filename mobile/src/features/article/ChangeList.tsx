@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { Button } from "../../components/ui/Button";
 import { ListGroup, SectionLabel } from "../../components/ui/ListGroup";
 import { Text } from "../../components/ui/Text";
-import { formatCount } from "./articleText";
+import { formatCount } from "../../formatCount";
 import { compareWords } from "./compareWords";
 import { getDirectionStyle } from "../../components/ui/textDirection";
 

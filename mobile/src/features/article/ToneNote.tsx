@@ -8,8 +8,9 @@ import { Icon } from "../../components/ui/Icon";
 import { Text } from "../../components/ui/Text";
 import { Touchable } from "../../components/ui/Touchable";
 import { useAnnouncement } from "../../components/ui/useAnnouncement";
+import { formatCount } from "../../formatCount";
 import type { RewriteMood } from "../rewrite/useStoryVersion";
-import { describeKeptDetails, formatCount } from "./articleText";
+import { describeKeptDetails } from "./articleText";
 
 interface ToneNoteProps {
   articleId: string;

@@ -1,4 +1,5 @@
 import { countWords, joinPassages, type Article, type RewriteSource } from "@softspoken/domain";
+import { formatCount } from "../../formatCount";
 import { getRewriteSource } from "../rewrite/fetchRewrite";
 import type { StoryVersion } from "../rewrite/useStoryVersion";
 
@@ -14,10 +15,6 @@ export function getVisibleText(article: Article, version: StoryVersion): Rewrite
 export function describeLength({ bodyText, summary }: Article): string {
   if (bodyText === null) return summary === "" ? "Headline only" : "Summary";
   return `${Math.max(1, Math.round(countWords(bodyText) / WORDS_PER_MINUTE))} min read`;
-}
-
-export function formatCount(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? "" : "s"}`;
 }
 
 export function describeKeptDetails(factCount: number): string {

@@ -10,10 +10,11 @@ import { ModalSheet } from "../../components/ui/ModalSheet";
 import { Text } from "../../components/ui/Text";
 import { showToast } from "../../components/ui/Toast";
 import { useAnnouncement } from "../../components/ui/useAnnouncement";
+import { formatCount } from "../../formatCount";
 import { useSession } from "../../session/SessionContext";
 import { useFormatTime } from "../../useFormatTime";
 import type { HistoryStore } from "../history/historyStore";
-import { describeEntryTime, formatCount } from "./descriptions";
+import { describeEntryTime } from "./descriptions";
 
 const ENTRY_NAMES = { checkin: "Check-in", reflection: "Reflection" };
 

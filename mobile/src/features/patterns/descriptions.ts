@@ -11,14 +11,11 @@ import {
   type PeriodSummary,
 } from "@softspoken/domain";
 import { differenceInCalendarDays, format, isSameYear, parseISO } from "date-fns";
+import { formatCount } from "../../formatCount";
 
 export const CUSTOM_MOOD_NAME = "Your own words";
 
 const CHANGE_WORDS = { better: "better", worse: "worse", same: "about the same" };
-
-export function formatCount(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? "" : "s"}`;
-}
 
 function describeStories(group: Finding["group"]): string {
   if (group === "highIntensity")

@@ -7,7 +7,7 @@ import { ListGroup } from "../../components/ui/ListGroup";
 import { ListRow } from "../../components/ui/ListRow";
 import { Text } from "../../components/ui/Text";
 import { goBack } from "../../navigation";
-import { useOpenUrl } from "../settings/useOpenUrl";
+import { useOpenUrl } from "../../useOpenUrl";
 import type { TransactionOutcome } from "./entitlementStore";
 import { LimitsTable } from "./LimitsTable";
 import { PaywallLayout } from "./PaywallLayout";

@@ -18,7 +18,7 @@ import {
   SENT_DATA,
   type AboutTopic,
 } from "./aboutContent";
-import { useOpenUrl } from "./useOpenUrl";
+import { useOpenUrl } from "../../useOpenUrl";
 
 export function AboutScreen(): ReactNode {
   const openUrl = useOpenUrl();

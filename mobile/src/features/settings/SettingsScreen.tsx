@@ -8,6 +8,7 @@ import { Screen } from "../../components/ui/Screen";
 import { SegmentedControl, type Segment } from "../../components/ui/SegmentedControl";
 import { useSession } from "../../session/SessionContext";
 import { useDataTransfer } from "../history/useDataTransfer";
+import { useNarratorId } from "../player/usePlayer";
 import { DeleteDataSheet } from "./DeleteDataSheet";
 import { PlanCard } from "./PlanCard";
 import { SignOutSheet } from "./SignOutSheet";
@@ -76,7 +77,7 @@ function FeedSection(): ReactNode {
 }
 
 function ListeningSection(): ReactNode {
-  const narrator = NARRATORS[useSetting("narratorId")];
+  const narrator = NARRATORS[useNarratorId()];
   const isBackgroundAudioOn = useSetting("backgroundAudio");
   const saveSettings = useSaveSettings();
   return (

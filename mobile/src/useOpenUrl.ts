@@ -1,5 +1,5 @@
-import { showToast } from "../../components/ui/Toast";
-import { useServices } from "../../services/ServicesContext";
+import { showToast } from "./components/ui/Toast";
+import { useServices } from "./services/ServicesContext";
 
 /** Returns a function that opens `url` and tells the reader if that fails. */
 export function useOpenUrl(): (url: string) => void {
