@@ -1,5 +1,4 @@
 const getAppConfig = require("../mobile/app.config.js");
-const withoutDevClient = require("../mobile/plugins/withoutDevClient.js");
 
 /** The app's configuration with the browser preview added, and identifiers that install beside a release. */
 module.exports = (context) => {
@@ -10,7 +9,7 @@ module.exports = (context) => {
     platforms: [...config.platforms, "web"],
     ios: { ...config.ios, bundleIdentifier: `${config.ios.bundleIdentifier}.dev` },
     android: { ...config.android, package: `${config.android.package}.dev` },
-    plugins: config.plugins.filter((plugin) => plugin !== withoutDevClient),
+    plugins: config.plugins.filter((plugin) => !String(plugin).endsWith("withoutDevClient.js")),
     web: { output: "single", favicon: config.icon },
   };
 };

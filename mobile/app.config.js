@@ -1,6 +1,4 @@
 const path = require("node:path");
-const withAsyncStorageSize = require("./plugins/withAsyncStorageSize");
-const withoutDevClient = require("./plugins/withoutDevClient");
 const { colors } = require("./src/theme/tokens.json");
 const { version } = require("./package.json");
 
@@ -8,8 +6,8 @@ const APPLICATION_ID = "app.softspoken.reader";
 
 /** `projectRoot` is this directory, or that of another entry point that extends this configuration. */
 module.exports = ({ projectRoot }) => {
-  const resolveIcon = (name) =>
-    path.relative(projectRoot, path.join(__dirname, "assets/icons", name));
+  const resolveFile = (name) => `./${path.relative(projectRoot, path.join(__dirname, name))}`;
+  const resolveIcon = (name) => resolveFile(`assets/icons/${name}`);
   return {
     name: "Softspoken",
     slug: "softspoken",
@@ -51,8 +49,8 @@ module.exports = ({ projectRoot }) => {
           dark: { image: resolveIcon("splash-dark.png"), backgroundColor: colors.dark.background },
         },
       ],
-      [withAsyncStorageSize, { sizeInMegabytes: 200 }],
-      withoutDevClient,
+      [resolveFile("plugins/withAsyncStorageSize.js"), { sizeInMegabytes: 200 }],
+      resolveFile("plugins/withoutDevClient.js"),
     ],
   };
 };
