@@ -85,10 +85,3 @@ export function getNeighbors(
   }
   return neighbors;
 }
-
-/** Returns the stems of the content words and numbers near `range`, in its sentence. */
-export function getContextStems(text: AnalyzedText, range: TokenRange, radius: number): string[] {
-  return getNeighbors(text, range, radius, "sentenceIndex")
-    .filter((token) => token.isContentWord || token.type === "number")
-    .map((token) => token.stem);
-}

@@ -1,5 +1,5 @@
 import type { QualifierVocabulary } from "../vocabulary/qualifiers";
-import { getContextStems, getNeighbors, getSourceText, type AnalyzedText } from "./analyzeText";
+import { getNeighbors, getSourceText, type AnalyzedText } from "./analyzeText";
 import { findPhrases, indexPhrases, type PhraseIndex, type PhraseMatch } from "./phrases";
 import { isAttached, type Token } from "./tokenize";
 
@@ -30,13 +30,14 @@ export function indexQualifiers(vocabulary: QualifierVocabulary): PhraseIndex<Ro
 }
 
 /**
- * Recognises "No. 10", "May" as a month or surname outside a Title Case headline, and the
- * ability in "so that visitors could use it".
+ * Recognises "No. 10", "May" as a month or surname outside a Title Case headline, the contrast in
+ * "a fine, not a tax", and the ability in "so that visitors could use it".
  */
 function isHomonym(tokens: readonly Token[], index: number): boolean {
   const [token, next] = [tokens[index], tokens[index + 1]];
   if (token?.text === "No") return next?.type === "number";
   if (token?.text === "May") return !(isAttached(next) && next.isCapitalized);
+  if (token?.key === "not") return token.gap === ", ";
   if (token?.key !== "could") return false;
   return tokens
     .slice(Math.max(0, index - MAX_SUBJECT_LENGTH), index)
@@ -56,7 +57,10 @@ export function findQualifiers(text: AnalyzedText, index: PhraseIndex<Role>): Qu
 }
 
 function getContext(text: AnalyzedText, { index }: Token): string[] {
-  return getContextStems(text, { startIndex: index, endIndex: index + 1 }, CONTEXT_RADIUS);
+  const range = { startIndex: index, endIndex: index + 1 };
+  return getNeighbors(text, range, CONTEXT_RADIUS, "sentenceIndex")
+    .filter((token) => token.isContentWord || token.type === "number")
+    .map((token) => token.stem);
 }
 
 /**

@@ -24,6 +24,7 @@ describe("the bounds rule", () => {
     ["It was tested during 45 flights.", "It was tested over 45 flights."],
     ["Vans pollute more than the two-door cars.", "Vans pollute more than two-door cars."],
     ["He ran 5 clubs and left.", "He ran 5 clubs and, under pressure, left."],
+    ["It has a maximum value of $40.", "It is worth a maximum of $40."],
   ])("accepts %j rewritten as %j", (original, rewrite) => {
     expect(checkFacts(original, rewrite).violations).toEqual([]);
   });

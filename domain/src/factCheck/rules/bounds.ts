@@ -1,5 +1,7 @@
-import type { AnalyzedText } from "../analysis/analyzeText";
+import { getNeighbors, getTokens, type AnalyzedText } from "../analysis/analyzeText";
 import { describeQuantity } from "../analysis/describeQuantity";
+import type { Quantity } from "../analysis/extractQuantities";
+import type { Token } from "../analysis/tokenize";
 import { SPAN_PREPOSITIONS } from "../vocabulary/grammar";
 import type { Bound } from "../vocabulary/numbers";
 import { compareBothWays, type Finding } from "./rule";
@@ -12,25 +14,37 @@ const COMPATIBLE_BOUNDS: Record<Bound, Bound[]> = {
   exact: ["exact"],
 };
 
+const BOUND_WORD_RADIUS = 3;
+/** Shorter words, such as "up" and "to", do not identify a bound. */
+const MIN_BOUND_WORD_LENGTH = 4;
+
+/**
+ * Whether the words before a number without a recognised bound express `boundWords` all the same:
+ * "a maximum value of 5" for "a maximum of 5", and "during 45 flights" for "over 45 flights".
+ */
+function isImplied(boundWords: readonly Token[], text: AnalyzedText, quantity: Quantity): boolean {
+  const { startIndex } = quantity;
+  const word = boundWords.find(({ key }) => key.length >= MIN_BOUND_WORD_LENGTH)?.key;
+  if (word === "over") return SPAN_PREPOSITIONS.has(text.tokens[startIndex - 1]?.key ?? "");
+  return getNeighbors(text, quantity, BOUND_WORD_RADIUS, "clauseIndex").some(
+    ({ key, index }) => key === word && index < startIndex,
+  );
+}
+
 function findUnmatchedBounds(source: AnalyzedText, target: AnalyzedText): string[] {
-  return [...source.quantitiesByKey].flatMap(([key, quantities]) => {
-    const counterparts = target.quantitiesByKey.get(key);
-    if (!counterparts) return [];
-    const targetBounds = new Set(counterparts.flatMap(({ bound }) => bound?.label ?? []));
-    // "During 45 flights" shows that "over 45 flights" states no minimum.
-    const isSpan = counterparts.some(({ startIndex }) =>
-      SPAN_PREPOSITIONS.has(target.tokens[startIndex - 1]?.key ?? ""),
-    );
-    return quantities
-      .filter(({ bound }) => {
-        if (!bound) return false;
-        if (COMPATIBLE_BOUNDS[bound.label].some((label) => targetBounds.has(label))) return false;
-        const isPreposition = isSpan && source.tokens[bound.startIndex]?.key === "over";
-        const canBeOmitted = bound.isAmbiguous || isPreposition || bound.label === "exact";
-        return targetBounds.size > 0 || !canBeOmitted;
-      })
-      .map((quantity) => describeQuantity(source, quantity));
-  });
+  return source.quantities
+    .filter(({ key, bound }) => {
+      const counterparts = target.quantitiesByKey.get(key);
+      if (!bound || !counterparts) return false;
+      const compatible = COMPATIBLE_BOUNDS[bound.label];
+      if (counterparts.some((other) => other.bound && compatible.includes(other.bound.label)))
+        return false;
+      if (counterparts.some((other) => other.bound)) return true;
+      if (bound.isAmbiguous || bound.label === "exact") return false;
+      const boundWords = getTokens(source.tokens, bound);
+      return !counterparts.some((other) => isImplied(boundWords, target, other));
+    })
+    .map((quantity) => describeQuantity(source, quantity));
 }
 
 /** A number keeps its bound: "at least 40" is neither "40" nor "up to 40". */

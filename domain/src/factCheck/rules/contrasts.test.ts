@@ -21,6 +21,7 @@ describe("the contrasts rule", () => {
     ["It is the worst storm in years.", "It is the strongest storm in years."],
     ["Flapping evolved after gliding did.", "Gliding came before flapping evolved."],
     ["The strike won't end this week.", "The strike will continue this week."],
+    ["Leeds beat Hull City at home on Monday.", "Hull City lost to Leeds on Monday."],
   ])("accepts %j rewritten as %j", (original, rewrite) => {
     expect(checkFacts(original, rewrite).violations).toEqual([]);
   });

@@ -1,4 +1,4 @@
-import { getContextStems, getSourceText, type AnalyzedText } from "../analysis/analyzeText";
+import { getNeighbors, getSourceText, type AnalyzedText } from "../analysis/analyzeText";
 import { extractContrasts, type ContrastMatch } from "../analysis/extractContrasts";
 import type { Token } from "../analysis/tokenize";
 import { NEGATORS } from "../vocabulary/grammar";
@@ -7,7 +7,7 @@ import { toFindings, type Finding } from "./rule";
 /** One occurrence of a phrase of a contrast. */
 interface Term {
   match: ContrastMatch;
-  /** The stems of the nearby words. */
+  /** The stems of the nearby words with their side, because "A beat B" is "B lost to A". */
   context: string[];
   /** True for a content word that the other text does not use at all. */
   isUnique: boolean;
@@ -36,7 +36,9 @@ function createTerm(match: ContrastMatch, text: AnalyzedText, other: AnalyzedTex
   const token = text.tokens[match.startIndex];
   return {
     match,
-    context: getContextStems(text, match, CONTEXT_RADIUS),
+    context: getNeighbors(text, match, CONTEXT_RADIUS, "sentenceIndex")
+      .filter(({ isContentWord, type }) => isContentWord || type === "number")
+      .map(({ stem, index }) => (index < match.startIndex ? `${stem} _` : `_ ${stem}`)),
     isUnique: token !== undefined && token.isContentWord && !other.tokensByStem.has(token.stem),
     isNegated: isNegated(text.tokens, match.startIndex),
   };

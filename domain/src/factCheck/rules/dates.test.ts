@@ -21,6 +21,7 @@ describe("the dates rule", () => {
     ["Protesters march on parliament.", "Protesters walk to parliament."],
     ["Sales beat last year.", "Sales beat the previous year."],
     ["Today, the disease is rare.", "The disease is rare now."],
+    ["It is her best game this season.", "It is her best game of the season."],
   ])("accepts %j rewritten as %j", (original, rewrite) => {
     expect(checkFacts(original, rewrite).violations).toEqual([]);
   });

@@ -31,6 +31,7 @@ describe("the names rule", () => {
     ["They met Zoë Brandt.", "They met Zoe Brandt."],
     ["It hit South Dakotans hard.", "It hit people in South Dakota hard."],
     ["They lost the congressional vote.", "They lost the vote in Congress."],
+    ["He wrote it on Twitter.", "He tweeted it."],
   ])("accepts %j rewritten as %j", (original, rewrite) => {
     expect(checkFacts(original, rewrite).violations).toEqual([]);
   });

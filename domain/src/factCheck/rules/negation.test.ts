@@ -35,6 +35,10 @@ describe("the negation rule", () => {
       "The letter was not answered by the city mayor.",
       "The letter to the city mayor went unanswered.",
     ],
+    [
+      "The new charge is a fine and differs from a tax on drivers.",
+      "The new charge is a fine, not a tax on drivers.",
+    ],
   ])("accepts %j rewritten as %j", (original, rewrite) => {
     expect(checkFacts(original, rewrite).violations).toEqual([]);
   });

@@ -34,6 +34,7 @@ describe("the numbers rule", () => {
       "Add 5 eggs to 7 cups. Beat the 5 eggs.",
       "Take 7 cups. Add 5 eggs to the 7 cups and beat them.",
     ],
+    ["It drew 250 thousand fans.", "It drew 250,000 fans."],
   ])("accepts %j rewritten as %j", (original, rewrite) => {
     expect(checkFacts(original, rewrite).violations).toEqual([]);
   });

@@ -7,8 +7,10 @@ import { toFindings, type Finding } from "./rule";
 /** A rewrite may count what the original lists: "Ana and Ben" can become "the two friends". */
 const MAX_DERIVED_COUNT = 4;
 
-function getLiterals({ quantities }: AnalyzedText): Set<string> {
-  return new Set(quantities.map(({ key, number }) => `${key} ${number.literal}`));
+/** Whether `text` has the amount in the same digits. "250,000" has those of "250 thousand". */
+function hasDigits(text: AnalyzedText, { key, number }: Quantity): boolean {
+  const counterparts = text.quantitiesByKey.get(key) ?? [];
+  return counterparts.some((counterpart) => counterpart.number.literal.startsWith(number.literal));
 }
 
 function isDerivedCount({ number, key, unit }: Quantity): boolean {
@@ -49,11 +51,10 @@ function findReplacedRepetitions(original: AnalyzedText, rewrite: AnalyzedText):
 
 /** Every number keeps its value, digits stay digits, and no number is added. */
 export function checkNumbers(original: AnalyzedText, rewrite: AnalyzedText): Finding[] {
-  const rewriteLiterals = getLiterals(rewrite);
-  const missing = original.quantities.filter(({ key, number, isOptional }) =>
-    number.form === "digits"
-      ? !rewriteLiterals.has(`${key} ${number.literal}`)
-      : !isOptional && !rewrite.quantitiesByKey.has(key),
+  const missing = original.quantities.filter((quantity) =>
+    quantity.number.form === "digits"
+      ? !hasDigits(rewrite, quantity)
+      : !quantity.isOptional && !rewrite.quantitiesByKey.has(quantity.key),
   );
   const unknown = rewrite.quantities.filter(
     ({ key, isOptional }) => !isOptional && !original.quantitiesByKey.has(key),

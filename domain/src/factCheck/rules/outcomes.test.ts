@@ -29,6 +29,7 @@ describe("the outcomes rule", () => {
     ["Senators killed the tax bill.", "Senators voted down the tax bill."],
     ["The race ended in a dead heat.", "The race ended in a tie."],
     ["A driver died in the 2019 crash.", "A driver died. The crash was the 2019 one."],
+    ["He was sentenced to life in prison.", "He was given life in prison."],
   ])("accepts %j rewritten as %j", (original, rewrite) => {
     expect(checkFacts(original, rewrite).violations).toEqual([]);
   });

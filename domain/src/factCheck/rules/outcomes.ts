@@ -10,10 +10,10 @@ import { toFindings, type Finding } from "./rule";
 type Certainty = "definite" | "possible";
 
 const EXPRESSION_INDEXES = new Map(
-  Object.entries(OUTCOMES).map(([outcome, { definite, possible }]) => [
+  Object.entries(OUTCOMES).map(([outcome, { definite, possible, implied }]) => [
     outcome,
     indexPhrases<Certainty>([
-      ["definite", definite],
+      ["definite", implied === undefined ? definite : `${definite}, ${implied}`],
       ["possible", possible],
     ]),
   ]),

@@ -36,7 +36,8 @@ export const REASSURANCES: Record<string, ClaimVocabulary> = {
   },
   recovery: {
     claims: `full recovery, recover fully, fully recover*, speedy recovery, recovering well,
-      expected to recover, should recover, will recover, doing well, on the mend`,
+      expected to recover, should recover, will recover, is doing well, are doing well,
+      on the mend`,
     support: `recover, recovers, recovered, recovering, mend, stable, pull* through, survive*,
       bounce* back, rebound*, improve*`,
   },

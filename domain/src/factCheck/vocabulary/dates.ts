@@ -56,7 +56,7 @@ export const RELATIVE_DATE_PARAPHRASES: [label: string, phrases: string][] = [
       `previous ${period}, prior ${period}, past ${period}, ${period} ago, ${period} earlier,
     ${period} before`,
     ],
-    [`this ${period}`, `current ${period}`],
+    [`this ${period}`, `current ${period}, of the ${period}, at the ${period}`],
     [`next ${period}`, `following ${period}, coming ${period}, ${period} later, ${period} ahead`],
   ]),
 ];

@@ -59,9 +59,8 @@ export const PRONOUNCEABLE_ACRONYMS = parseSet(`us, nasa, nato, fifa, uefa, opec
 /** Irregular or abbreviated spellings of a word within a name. */
 export const NAME_VARIANTS = parseList(`saint st, mount mt, fort ft, centre center,
   north northern, south southern, east eastern, west western,
-  democrat democratic, defence defense, organisation organization, labour labor, harbour harbor, department dept`).map(
-  (spellings) => spellings.split(" "),
-);
+  democrat democratic, defence defense, organisation organization, labour labor, harbour harbor, department dept,
+  twitter tweet`).map((spellings) => spellings.split(" "));
 
 /** Endings that turn a name into its adjective or inhabitant: "Dakotan", "congressional". */
 export const NAME_SUFFIXES = parseList(`n, an, ian, er, ional, ary`);

@@ -5,6 +5,8 @@ interface OutcomeVocabulary {
   definite: string;
   /** Phrases that can express the outcome but also have other meanings. */
   possible: string;
+  /** Phrases that keep the outcome without stating it, as "prison" does for "sentenced". */
+  implied?: string;
 }
 
 export const OUTCOMES: Record<string, OutcomeVocabulary> = {
@@ -47,8 +49,8 @@ export const OUTCOMES: Record<string, OutcomeVocabulary> = {
   },
   imprisonment: {
     definite: `jailed, imprison*, sentenced, incarcerate*`,
-    possible: `jail*, prison*, sentence*, behind bars, lock* up, caged, imprisonment, term, serve*,
-      prisoner*, custody, held`,
+    possible: `sentence*, lock* up, caged, term, serve*, custody, held`,
+    implied: `jail*, prison*, prisoner*, behind bars, imprisonment`,
   },
   sexualViolence: {
     definite: `rape*, sexual assault*, sexually assault*, sexual abuse, sexually abuse*, molest*`,

@@ -15,13 +15,13 @@ export const NEGATION: QualifierVocabulary = {
     stop*, prevent*, avoid*, ban*, bar*, block*, ignore*, skip*, miss*, lose*, cease*, halt*,
     yet to, still to, anything but, far from, short of, rather than, instead of, free of, less than, zero,
     only, nowhere, except, apart from, other than, aside from, exempt*, empty, resist*,
-    reluctant, last, wrong, false, impossible, unable, unlikely, unclear, unknown, uncertain, unaware, unsuccessful,
+    acquit*, cleared, innocent, exclude*, reluctant, last, wrong, false, impossible, unable, unlikely, unclear, unknown, uncertain, unaware, unsuccessful,
     unsafe, unless, until, pending,
     await*, against, oppose*, doubt*, withhold*, withheld, escape*, out of, off, first, new`,
   idioms: `not only, not just, no doubt, no wonder, no matter, no less, no fewer,
     no more than, not more than, not less than, not least, or not, nothing short of, nothing but,
     none other, never mind, not to mention, no choice but, no option but, if not,
-    never before, like never, second to none, not long`,
+    never before, like never, second to none, not long, not including, not counting`,
 };
 
 export const ALLEGATION: QualifierVocabulary = {
