@@ -28,4 +28,4 @@ export * from "./support/mentionsSelfHarm";
 export * from "./regionSearch";
 export * from "./typedCode";
 export * from "./patterns";
-export { deduplicateBy, groupBy } from "./factCheck/analysis/collections";
+export { deduplicateBy, groupBy } from "./collections";

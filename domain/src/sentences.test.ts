@@ -6,7 +6,7 @@ import { collapseWhitespace } from "./text";
 describe("splitSentences", () => {
   it.each([
     ["terminators", ["It rained.", "Did it stop?", "Yes!", "40 homes flooded"]],
-    ["titles", ["Dr. Okafor met Sen. Ruiz in St. Louis.", "They agreed."]],
+    ["titles", ["Dr. Delacorte met Sen. Ruiz in St. Louis.", "They agreed."]],
     ["initials", ["J. R. Smith told the U.S. Senate at 9 a.m. Monday.", "It listened."]],
     ["decimals and dates", ["Prices rose 3.5% on Jan. 4.", "Wages rose $1.20."]],
     ["'no' as an abbreviation and a word", ["She went to No. 10.", "He said no.", "She left."]],

@@ -7,7 +7,7 @@ const PROPERTY_OPTIONS = { seed: 1, numRuns: 500 };
 const WORDS = `the a of and to by from between one two hundred million first both % $ £ mph years at
   least over nearly not no never didn't could may May allegedly killed died dead injured arrested
   victims guilty rose fell before after safe unarmed armed said accused Sunday next year U.S. US us
-  Port Ellis Okafor's Mr. CHAOS NASA They No Rs " “ ” ' 😀 שלום`.split(/\s+/);
+  Port Varne Delacorte's Mr. CHAOS NASA They No Rs " “ ” ' 😀 שלום`.split(/\s+/);
 const SEPARATORS = [" ", " ", " ", " ", ", ", ". ", "! ", "-", "\n\n"];
 
 const newsLikeText = fc
@@ -23,9 +23,9 @@ const newsLikeText = fc
 describe("checkFacts", () => {
   it("accepts a calm rewrite that reorders and splits sentences", () => {
     const original =
-      "CHAOS in Port Ellis! A shocking storm slammed the town on Sunday, killing at least 3 people and plunging 4,200 homes into darkness.";
+      "CHAOS in Port Varne! A shocking storm slammed the town on Sunday, killing at least 3 people and plunging 4,200 homes into darkness.";
     const rewrite =
-      "At least 3 people died when a storm reached Port Ellis on Sunday. In the town, 4,200 homes are without power.";
+      "At least 3 people died when a storm reached Port Varne on Sunday. In the town, 4,200 homes are without power.";
     expect(checkFacts(original, rewrite)).toMatchObject({ isPreserved: true, violations: [] });
   });
 

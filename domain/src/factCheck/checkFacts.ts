@@ -1,5 +1,5 @@
 import { analyzeText } from "./analysis/analyzeText";
-import { deduplicateBy } from "./analysis/collections";
+import { deduplicateBy } from "../collections";
 import type { LexemeCache } from "./analysis/tokenize";
 import { listFacts } from "./facts/listFacts";
 import { checkAdditions } from "./rules/additions";

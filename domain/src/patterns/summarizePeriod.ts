@@ -1,5 +1,5 @@
 import { addDays, formatISO, parseISO } from "date-fns";
-import { groupBy } from "../factCheck/analysis/collections";
+import { groupBy } from "../collections";
 import type { History } from "../history/exportFile";
 import type { MoodEntry, ReadEvent } from "../history/records";
 import { getLocalDay } from "../history/timestamps";

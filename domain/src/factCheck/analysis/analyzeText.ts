@@ -1,5 +1,5 @@
 import { collapseWhitespace } from "../../text";
-import { groupBy } from "./collections";
+import { groupBy } from "../../collections";
 import { extractDates, type DateMention } from "./extractDates";
 import { extractNames, findPlaces, type Name } from "./extractNames";
 import { extractOutcomes } from "./extractOutcomes";

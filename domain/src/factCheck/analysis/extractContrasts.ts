@@ -1,6 +1,6 @@
 import { CATEGORIES } from "../vocabulary/categories";
 import { OPPOSITES } from "../vocabulary/opposites";
-import { appendToGroup, groupBy } from "./collections";
+import { appendToGroup, groupBy } from "../../collections";
 import { createLazy } from "./createLazy";
 import { indexPhrases, matchPhrase } from "./phrases";
 import type { Token, TokenRange } from "./tokenize";

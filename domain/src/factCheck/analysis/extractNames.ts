@@ -71,7 +71,7 @@ function isDescriptor(token: Token): boolean {
   return DESCRIPTORS.has(token.key) || DESCRIPTOR_SUFFIX.test(token.key);
 }
 
-/** Whether `token` is the subject in "Okafor said". A headline also drops the article of a noun. */
+/** Whether `token` is the subject in "Delacorte said". A headline also drops the article of a noun. */
 function isNamedSubject(tokens: readonly Token[], token: Token, isHeadline: boolean): boolean {
   if (isHeadline || token.key.endsWith("s") || BARE_SUBJECTS.has(token.key)) return false;
   const [next, afterNext] = tokens.slice(token.index + 1, token.index + 3);

@@ -1,5 +1,5 @@
 import { parseList } from "../vocabulary/parseList";
-import { appendToGroup } from "./collections";
+import { appendToGroup } from "../../collections";
 import { createLazy } from "./createLazy";
 import { stemWord } from "./stemWord";
 import type { Token, TokenizedText, TokenRange } from "./tokenize";

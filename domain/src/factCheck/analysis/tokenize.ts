@@ -4,7 +4,7 @@ import {
   FUNCTION_WORDS,
   NEGATED_AUXILIARIES,
 } from "../vocabulary/grammar";
-import { groupBy } from "./collections";
+import { groupBy } from "../../collections";
 import { stemWord } from "./stemWord";
 
 /** What the spelling of a token shows, wherever it stands. */

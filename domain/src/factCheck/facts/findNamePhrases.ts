@@ -1,5 +1,5 @@
 import { getTokens, type AnalyzedText } from "../analysis/analyzeText";
-import { deduplicateBy } from "../analysis/collections";
+import { deduplicateBy } from "../../collections";
 import { getQuantityPhrase } from "../analysis/describeQuantity";
 import { isYear } from "../analysis/extractQuantities";
 import { isAttached, type Token, type TokenRange } from "../analysis/tokenize";
@@ -51,7 +51,7 @@ function joinNames(text: AnalyzedText): TokenRange[] {
   return phrases;
 }
 
-/** Returns each name once: not "Okafor" beside "Mara Okafor", nor "Austrian" beside "Austria". */
+/** Returns each name once: not "Delacorte" beside "Ines Delacorte", nor "Austrian" beside "Austria". */
 export function findNamePhrases(text: AnalyzedText): TokenRange[] {
   const phrases = joinNames(text).map((range) => ({ range, words: getTokens(text.tokens, range) }));
   const wordsOfLongerNames = new Set(

@@ -1,21 +1,21 @@
 import { describe, expect, it } from "vitest";
 import { extractFacts } from "../checkFacts";
 
-const STORY = `A monster storm slammed into Port Ellis on Sunday night, plunging 4,200 homes into \
+const STORY = `A savage gale tore into Port Varne on Sunday night, plunging 4,200 homes into \
 darkness. Winds hit 78 mph. Two people were injured.
 
-“We know where the damage is,” said Mara Okafor. Okafor expects repairs in Port Ellis by Thursday.`;
+“Every spare crew is out,” said Ines Delacorte. Delacorte expects repairs in Port Varne by Thursday.`;
 
 describe("extractFacts", () => {
   it("lists the distinct facts of a story in reading order", () => {
     expect(extractFacts(STORY)).toEqual([
-      { kind: "name", text: "Port Ellis" },
+      { kind: "name", text: "Port Varne" },
       { kind: "date", text: "Sunday" },
       { kind: "number", text: "4,200 homes" },
       { kind: "number", text: "78 mph" },
       { kind: "number", text: "Two people" },
-      { kind: "quote", text: "We know where the damage is" },
-      { kind: "name", text: "Mara Okafor" },
+      { kind: "quote", text: "Every spare crew is out" },
+      { kind: "name", text: "Ines Delacorte" },
       { kind: "date", text: "Thursday" },
     ]);
   });

@@ -1,5 +1,5 @@
 import { getSourceText, getTokens, type AnalyzedText } from "../analysis/analyzeText";
-import { deduplicateBy } from "../analysis/collections";
+import { deduplicateBy } from "../../collections";
 import { getQuantityPhrase } from "../analysis/describeQuantity";
 import { isYear, type Quantity } from "../analysis/extractQuantities";
 import type { Token, TokenRange } from "../analysis/tokenize";

@@ -1,5 +1,5 @@
 import { getSourceText, type AnalyzedText } from "../analysis/analyzeText";
-import { groupBy } from "../analysis/collections";
+import { groupBy } from "../../collections";
 import {
   findDroppedQualifiers,
   findQualifiers,

@@ -1,5 +1,5 @@
 import { getSourceText, type AnalyzedText } from "../analysis/analyzeText";
-import { groupBy } from "../analysis/collections";
+import { groupBy } from "../../collections";
 import { findPhrases, indexPhrases } from "../analysis/phrases";
 import type { TokenRange } from "../analysis/tokenize";
 import { INSTRUCTION_STRENGTHS, PROTECTIVE_ACTIONS } from "../vocabulary/instructions";

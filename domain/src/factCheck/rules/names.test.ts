@@ -3,12 +3,17 @@ import { checkFacts } from "../checkFacts";
 
 describe("the names rule", () => {
   it.each([
-    ["They met Mara Okafor.", "They met an engineer.", "missing", "Mara Okafor"],
-    ["They met an engineer.", "They met Mara Okafor.", "added", "Mara Okafor"],
-    ["Mara Okafor leads the work.", "Lena Okafor leads the work.", "missing", "Mara Okafor"],
-    ["Okafor said it was over.", "She said it was over.", "missing", "Okafor"],
+    ["They met Ines Delacorte.", "They met an engineer.", "missing", "Ines Delacorte"],
+    ["They met an engineer.", "They met Ines Delacorte.", "added", "Ines Delacorte"],
+    [
+      "Ines Delacorte leads the work.",
+      "Lena Delacorte leads the work.",
+      "missing",
+      "Ines Delacorte",
+    ],
+    ["Delacorte said it was over.", "She said it was over.", "missing", "Delacorte"],
     ["Storm Hits Spain", "Storm hits the coast", "missing", "Spain"],
-    ["Storm Hits Port Ellis", "Storm reaches Port Adams", "added", "Port Adams"],
+    ["Storm Hits Port Varne", "Storm reaches Port Adams", "added", "Port Adams"],
     ["The FBI is involved.", "The agency is involved.", "missing", "FBI"],
     ["The US told us.", "They told us.", "missing", "US"],
   ])("rejects %j rewritten as %j", (original, rewrite, change, text) => {
@@ -21,10 +26,10 @@ describe("the names rule", () => {
 
   it.each([
     ["Chaos erupted at the port.", "There was disruption at the port."],
-    ["Monster Storm Slams Port Ellis", "Storm reaches Port Ellis"],
+    ["Monster Storm Slams Port Varne", "Storm reaches Port Varne"],
     ["Travel CHAOS as strike CRIPPLES London!", "Strike disrupts travel in London"],
-    ["Furious Okafor blasts plan", "Okafor criticises plan"],
-    ["They met Gov. Okafor.", "They met Governor Okafor."],
+    ["Furious Delacorte blasts plan", "Delacorte criticises plan"],
+    ["They met Gov. Delacorte.", "They met Governor Delacorte."],
     ["The Ukrainian army moved.", "Ukraine's army moved."],
     ["The U.S. agreed.", "The United States agreed."],
     ["The World Health Organization agreed.", "The WHO agreed."],

@@ -1,5 +1,5 @@
 import { getNeighbors, getSourceText, type AnalyzedText } from "../analysis/analyzeText";
-import { groupBy } from "../analysis/collections";
+import { groupBy } from "../../collections";
 import { describeQuantity } from "../analysis/describeQuantity";
 import { isYear, type Quantity } from "../analysis/extractQuantities";
 import { findPhrases, indexPhrases, type PhraseMatch } from "../analysis/phrases";

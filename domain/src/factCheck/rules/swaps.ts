@@ -1,5 +1,5 @@
 import { getNeighbors, getSourceText, type AnalyzedText } from "../analysis/analyzeText";
-import { groupBy } from "../analysis/collections";
+import { groupBy } from "../../collections";
 import { getQuantityPhrase } from "../analysis/describeQuantity";
 import { indexPhrases, matchPhrase } from "../analysis/phrases";
 import { isAttached, type Token, type TokenRange } from "../analysis/tokenize";
