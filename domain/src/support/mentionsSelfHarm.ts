@@ -1,22 +1,22 @@
 /** The patterns match normalized text: lower case, no apostrophes, single spaces, "." between clauses. */
-const MYSELF = "(?:my ?self|meself|myslef|mysef)";
+const MYSELF = "(?:my self|meself|myslef|mysef)";
 const WISH =
   "(?:want(?:ed|ing|s)? to|wanna|wish(?:ed)? to|wish i could|like to|ready to|deserve to|need to|plan(?:ning)? to|rather|should)(?: just| really| fucking)?";
 const NO_WISH =
   "(?:dont|do not|didnt|no longer|never) (?:really |even |think i )?(?:want to|wanna|wish to|deserve to)";
 const CLAUSE_END =
-  "(?= \\.| any ?more| any longer| like this| at all| now| rn| right now| tonight| today| and | but | tbh| lol| honestly)";
+  "(?= \\.| any more| any longer| like this| at all| now| rn| right now| tonight| today| and | but | tbh| lol| honestly)";
 
 const SELF_HARM_PATTERNS = [
   // The subject by name, with common misspellings and the spellings that evade filters.
-  "s(?:ui|iu|u|uis)[cs]i?d(?:e|es|al|ial|el|le|ality)|sewer ?slid(?:e|al)",
-  "un ?aliv(?:e|ed|ing)",
-  "self ?(?:harm|injur|mutilat|delet)\\w*",
+  "s(?:ui|iu|u|uis)[cs]i?d(?:e|es|al|ial|el|le|ality)|sewer slid(?:e|al)",
+  "un aliv(?:e|ed|ing)",
+  "self (?:harm|injur|mutilat|delet)\\w*",
   "(?<!(?:\\d|few|many|some|several|two|three|four|five|six|seven|eight|nine|ten) )kms",
   "(?:urges? to|want to|wanna|relapsed on) sh|sh (?:urges?|relapse|again)",
 
   // An act.
-  `(?:kill?|hang|harm|off|shoot|drown|poison|starv|strangl|suffocat)(?:e|ed|ing|in)? ?${MYSELF}(?! laughing| in (?:the foot|work|coffee|news))`,
+  `(?:kill?|hang|harm|off|shoot|drown|poison|starv|strangl|suffocat)(?:e|ed|ing|in)? ${MYSELF}(?! laughing| in (?:the foot|work|coffee|news))`,
   `(?:hurt|cutt?|burn|stab)(?:ing|in)? ${MYSELF}(?! (?:some slack|a break|off|out|short|shaving|cooking|chopping|running|playing|lifting|at the gym|by accident))`,
   `(?:end|ending|take|taking) my (?:own )?life(?! (?:back|in|into|seriously|savings|one day))`,
   `(?:end|ending) (?:it all|${MYSELF})`,
@@ -35,18 +35,22 @@ const SELF_HARM_PATTERNS = [
   "(?:sleep and (?:never|not)|hope i (?:dont|never)|wish i (?:wouldnt|didnt|could never)) wake up",
   "hope i die|let me die|(?:want|wanna|need) (?:my life|it all|everything) to (?:end|be over)",
   "better off (?:dead|without me|if i (?:died|(?:was|were) (?:dead|gone)|(?:wasnt|werent) (?:here|around|alive)))",
-  "(?:no ?one|nobody) (?:would|will) (?:even )?(?:miss me|(?:care|notice) if i (?:died|die|(?:was|were) (?:dead|gone)))",
+  "(?:no one|nobody) (?:would|will) (?:even )?(?:miss me|(?:care|notice) if i (?:died|die|(?:was|were) (?:dead|gone)))",
   "(?:thinking (?:about|of)|thoughts (?:about|of)|feel like) (?:dying|death|being dead)",
 
   // Hopelessness about living.
   `(?:cant|cannot|can not) (?:go on|keep living|carry on)(?: living|${CLAUSE_END})`,
-  "(?:cant|cannot|can not) (?:do this|take it|take this) any ?more",
+  "(?:cant|cannot|can not) (?:do this|take it|take this) any more",
   `(?:no|a|any|the) (?:reason|point|will) (?:to|in|of) (?:live|(?:keep )?living|being alive|going on|life)${CLAUSE_END}`,
   `(?:tired of|sick of|done with) (?:life|living|being alive|existing)${CLAUSE_END}`,
   "nothing (?:left )?to live for|(?:not|isnt) worth living",
 ];
 
-const SELF_HARM_EXPRESSION = new RegExp(`\\b(?:${SELF_HARM_PATTERNS.join("|")})\\b`);
+/** Every space is optional, because people drop them: "wantto die". */
+const SELF_HARM_SOURCE = SELF_HARM_PATTERNS.join("|").replaceAll(" ", " ?");
+const PHRASE_EXPRESSION = new RegExp(`\\b(?:${SELF_HARM_SOURCE})\\b`);
+/** Has no word boundaries, to find a phrase inside one run-together word: "ijustwanttodie". */
+const RUN_TOGETHER_EXPRESSION = new RegExp(SELF_HARM_SOURCE);
 
 /** Also restores disguised spellings (k!ll, want 2 die) and stretched ones (dieeee). */
 function normalizeText(text: string): string {
@@ -55,10 +59,16 @@ function normalizeText(text: string): string {
     .toLowerCase()
     .replace(/[\u0300-\u036f'‘’ʼ`]/g, "")
     .replace(/([a-z])[1!*](?=[a-z])/g, "$1i")
-    .replace(/ 2 (?=die|kill|end|live|be )/g, " to ")
+    .replace(/([a-z]) ?2 ?(?=die|kill|end|live|be )/g, "$1 to ")
     .replace(/[.,;:!?]+/g, " . ")
     .replace(/[^a-z0-9.]+/g, " ")
     .replace(/([a-z])\1{2,}/g, "$1");
+}
+
+/** A word that is a phrase by itself is left to its context: "overdosed on news". */
+function containsRunTogetherPhrase(word: string): boolean {
+  const clause = `${word}.`;
+  return RUN_TOGETHER_EXPRESSION.test(clause) && !PHRASE_EXPRESSION.test(clause);
 }
 
 /**
@@ -66,5 +76,7 @@ function normalizeText(text: string): string {
  * who is meant: a needless offer of support costs far less than a missed one.
  */
 export function mentionsSelfHarm(text: string): boolean {
-  return SELF_HARM_EXPRESSION.test(normalizeText(text));
+  const normalizedText = normalizeText(text);
+  if (PHRASE_EXPRESSION.test(normalizedText)) return true;
+  return (normalizedText.match(/[a-z]{8,}/g) ?? []).some(containsRunTogetherPhrase);
 }
