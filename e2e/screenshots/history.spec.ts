@@ -54,7 +54,7 @@ test("reflection, editing and deletion", async ({ page }) => {
   await openStory(page);
   await getButton(page, "Reflect").click();
   await getMoodTile(page, "Neutral").click();
-  await getNoteField(page).fill("Knowing there is a repair date helped.");
+  await getNoteField(page).fill("Easier to read than I expected.");
   await captureMainScreen(page, "reflection");
   await getButton(page, "Close").click({ position: { x: 20, y: 10 } });
   await captureState(page, "reflection-discard");
