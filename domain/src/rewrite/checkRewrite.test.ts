@@ -2,9 +2,9 @@ import { describe, expect, it } from "vitest";
 import type { Passage, RewriteContent } from "../api/rewrite";
 import { checkRewrite } from "./checkRewrite";
 
-const FIRST = "A monster storm cut power to 4,200 homes, said Mara Okafor.";
-const SECOND = "Crews will visit the 4,200 homes, according to Okafor.";
-const SOURCE = { title: "Monster storm closes 3 schools", text: `${FIRST}\n\n${SECOND}` };
+const FIRST = "A terrifying flood reached 1,900 homes, said Ines Varga.";
+const SECOND = "Inspectors will visit the 1,900 homes, according to Varga.";
+const SOURCE = { title: "Terrifying flood closes 3 schools", text: `${FIRST}\n\n${SECOND}` };
 
 function createPassage(original: string, rewrite = original): Passage {
   return { original, rewrite, startsParagraph: true, isFallback: false };
@@ -12,9 +12,9 @@ function createPassage(original: string, rewrite = original): Passage {
 
 function createContent(overrides: Partial<RewriteContent> = {}): RewriteContent {
   return {
-    title: "Storm closes 3 schools",
+    title: "Flood closes 3 schools",
     isTitleFallback: false,
-    passages: [createPassage(FIRST, FIRST.replace("monster ", "")), createPassage(SECOND)],
+    passages: [createPassage(FIRST, FIRST.replace("terrifying ", "")), createPassage(SECOND)],
     ...overrides,
   };
 }
@@ -29,7 +29,7 @@ describe("checkRewrite", () => {
 
   it("lists each fact of the passages and the headline once", () => {
     const facts = checkRewrite(SOURCE, createContent())?.facts.map((fact) => fact.text);
-    expect(facts).toEqual(["4,200 homes", "Mara Okafor", "3 schools"]);
+    expect(facts).toEqual(["1,900 homes", "Ines Varga", "3 schools"]);
   });
 
   it("ignores differences of whitespace in the source", () => {
@@ -39,20 +39,20 @@ describe("checkRewrite", () => {
 
   it("accepts a story that has only a headline", () => {
     const rewrite = checkRewrite({ ...SOURCE, text: "" }, createContent({ passages: [] }));
-    expect(rewrite?.title).toBe("Storm closes 3 schools");
+    expect(rewrite?.title).toBe("Flood closes 3 schools");
   });
 
   it.each<[string, Partial<RewriteContent>]>([
-    ["a changed number in the headline", { title: "Storm closes 2 schools" }],
+    ["a changed number in the headline", { title: "Flood closes 2 schools" }],
     [
       "a changed number in a passage",
-      { passages: [createPassage(FIRST, FIRST.replace("4,200", "420")), createPassage(SECOND)] },
+      { passages: [createPassage(FIRST, FIRST.replace("1,900", "190")), createPassage(SECOND)] },
     ],
     ["a missing passage", { passages: [createPassage(FIRST)] }],
     ["reordered passages", { passages: [createPassage(SECOND), createPassage(FIRST)] }],
     [
       "originals that differ from the source",
-      { passages: [createPassage(FIRST.replace("4,200", "420")), createPassage(SECOND)] },
+      { passages: [createPassage(FIRST.replace("1,900", "190")), createPassage(SECOND)] },
     ],
   ])("rejects %s", (_description, overrides) => {
     expect(checkRewrite(SOURCE, createContent(overrides))).toBeNull();

@@ -49,7 +49,7 @@ export function hasSameWords(first: string, second: string): boolean {
   return first === second || collapseWhitespace(first) === collapseWhitespace(second);
 }
 
-/** Passages repeat facts, and later ones shorten a name: "Mara Okafor" becomes "Okafor". */
+/** Passages repeat facts, and later ones shorten a name: "Ines Varga" becomes "Varga". */
 function deduplicateFacts(facts: Fact[]): Fact[] {
   const names = facts.filter((fact) => fact.kind === "name");
   const isShortenedName = (fact: Fact): boolean =>

@@ -54,7 +54,7 @@ export async function openSession(
   ]);
   const [feed, rewrites, player] = await Promise.all([
     createFeedStore(context, { settings }),
-    createRewriteStore(context, { entitlement }),
+    createRewriteStore(context, { entitlement, history }),
     createPlayerStore(context, { settings, entitlement }),
   ]);
 

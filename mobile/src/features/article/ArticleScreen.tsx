@@ -9,6 +9,7 @@ import { TopBar } from "../../components/ui/TopBar";
 import { EmotionalLabel } from "../feed/EmotionalLabel";
 import { StoryMeta } from "../feed/StoryMeta";
 import { useArticle } from "../feed/useArticle";
+import { useCurrentTime } from "../feed/useCurrentTime";
 import { useSelectVersion } from "../rewrite/useSelectVersion";
 import { useStoryVersion } from "../rewrite/useStoryVersion";
 import { ArticleBody } from "./ArticleBody";
@@ -43,14 +44,21 @@ function ArticleReader({ article }: { article: Article }): ReactNode {
   const [openedAt] = useState(() => new Date());
   const state = useStoryVersion(article, openedAt);
   const { selectOriginal, selectRewritten } = useSelectVersion(article);
+  const now = useCurrentTime();
+  const [isScrolled, setIsScrolled] = useState(false);
   useArticleOpening(article, state);
 
   const { version, isRewrittenSelected, disabledReason } = state;
   return (
     <Screen isScrollable={false} header={<ArticleTopBar article={article} />}>
-      <ScrollView contentContainerClassName="px-gutter pb-8 pt-2">
+      <ScrollView
+        className={`border-t ${isScrolled ? "border-border" : "border-transparent"}`}
+        contentContainerClassName="px-gutter pb-8 pt-2"
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
+        scrollEventThrottle={16}
+      >
         <View className="gap-2 pb-4">
-          <StoryMeta article={article} suffix={describeLength(article)} />
+          <StoryMeta article={article} now={now} suffix={describeLength(article)} />
           <ArticleHeadline title={getVisibleText(article, version).title} version={version} />
         </View>
         <View className="gap-3">

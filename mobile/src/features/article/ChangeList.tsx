@@ -4,9 +4,9 @@ import { View } from "react-native";
 import { Button } from "../../components/ui/Button";
 import { ListGroup, SectionLabel } from "../../components/ui/ListGroup";
 import { Text } from "../../components/ui/Text";
+import { getDirectionStyle } from "../../components/ui/textDirection";
 import { formatCount } from "../../formatCount";
 import { compareWords } from "./compareWords";
-import { getDirectionStyle } from "../../components/ui/textDirection";
 
 /** Only the visible passages are compared, so a long article opens as fast as a short one. */
 const PAGE_SIZE = 8;

@@ -9,7 +9,7 @@ import { Text } from "../../components/ui/Text";
 import { Touchable } from "../../components/ui/Touchable";
 import { useAnnouncement } from "../../components/ui/useAnnouncement";
 import { formatCount } from "../../formatCount";
-import type { RewriteMood } from "../rewrite/useStoryVersion";
+import type { RewriteMood } from "../rewrite/rewriteMood";
 import { describeKeptDetails } from "./articleText";
 
 interface ToneNoteProps {

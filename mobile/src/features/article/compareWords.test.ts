@@ -4,14 +4,14 @@ import { compareWords } from "./compareWords";
 it("groups consecutive kept, removed and added words", () => {
   expect(
     compareWords({
-      original: "A storm slammed into Port Ellis",
-      rewrite: "A storm reached Port Ellis",
+      original: "The river tore through Aldwick Bridge",
+      rewrite: "The river flooded Aldwick Bridge",
     }),
   ).toEqual([
-    { change: "kept", text: "A storm" },
-    { change: "removed", text: "slammed into" },
-    { change: "added", text: "reached" },
-    { change: "kept", text: "Port Ellis" },
+    { change: "kept", text: "The river" },
+    { change: "removed", text: "tore through" },
+    { change: "added", text: "flooded" },
+    { change: "kept", text: "Aldwick Bridge" },
   ]);
 });
 

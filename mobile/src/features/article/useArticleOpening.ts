@@ -22,7 +22,7 @@ export function useArticleOpening(article: Article, state: StoryVersionState): v
     // An unsafe result is likely to recur, so only a tap retries it.
     const wasUnsafe = version.status === "failed" && version.failure === "unsafe";
     if (mood && prefersRewritten && isOnline && !wasUnsafe) {
-      void rewrites.getState().requestRewrite(article, mood.name);
+      void rewrites.getState().requestRewrite(article, mood);
     }
   });
 }

@@ -1,6 +1,7 @@
 import type { Article } from "@softspoken/domain";
 import { showToast } from "../../components/ui/Toast";
 import { useSession } from "../../session/SessionContext";
+import { useOpenUrl } from "../../useOpenUrl";
 
 interface PublisherLinkActions {
   openLink: () => void;
@@ -10,12 +11,11 @@ interface PublisherLinkActions {
 
 export function usePublisherLink({ link }: Article): PublisherLinkActions {
   const { device } = useSession().services;
+  const openUrl = useOpenUrl();
   return {
-    openLink: () => {
-      device.openUrl(link).catch(() => showToast("We couldn’t open the publisher’s page."));
-    },
+    openLink: () => openUrl(link),
     shareLink: () => {
-      device.shareUrl(link).catch(() => showToast("We couldn’t share that link."));
+      device.shareUrl(link).catch(() => showToast("That link couldn’t be shared."));
     },
   };
 }

@@ -22,6 +22,9 @@ const CONTAINER_CLASSES = {
   full: "rounded-control border border-border bg-surface px-4 py-3.5",
 };
 
+/** Where the longest tone name fits three times, the bars of all cards get equal widths. */
+const COMPACT_WIDTH_CLASS = "min-w-12 min-[360px]:min-w-16";
+
 interface EmotionalLabelProps {
   label: NutritionLabel;
   variant: "compact" | "full";
@@ -49,7 +52,7 @@ export function EmotionalLabel({ label, variant }: EmotionalLabelProps): ReactNo
       {bars.map(({ name, shortName, value, ratio }) => (
         <View key={name} className="grow gap-1.5">
           <View
-            className={`flex-row justify-between gap-2 ${variant === "compact" ? "min-w-12" : ""}`}
+            className={`flex-row justify-between gap-2 ${variant === "compact" ? COMPACT_WIDTH_CLASS : ""}`}
           >
             <Text variant="caption" color="textMuted">
               {variant === "compact" ? shortName : name}

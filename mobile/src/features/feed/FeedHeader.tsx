@@ -5,7 +5,6 @@ import { Landscape } from "../../components/brand/Landscape";
 import { Text } from "../../components/ui/Text";
 import type { Accent } from "../../theme/colors";
 import { useVisibleWeather } from "../weather/useVisibleWeather";
-import { WeatherAttribution } from "../weather/WeatherAttribution";
 import { WeatherChip } from "../weather/WeatherChip";
 import { formatGreeting } from "./feedWording";
 import { MoodChip } from "./MoodChip";
@@ -22,7 +21,7 @@ export function FeedHeader({ accent, onLayout }: FeedHeaderProps): ReactNode {
   const now = useCurrentTime();
   const weather = useVisibleWeather(now);
   return (
-    <View onLayout={onLayout} className="px-gutter pt-4">
+    <View onLayout={onLayout} className="px-gutter pb-9 pt-4">
       <Landscape accent={accent} sun={SUN} />
       <View className="gap-0.5 pr-14">
         <Text variant="overline" color="textMuted">
@@ -33,11 +32,9 @@ export function FeedHeader({ accent, onLayout }: FeedHeaderProps): ReactNode {
         </Text>
       </View>
       <View className="mt-3 flex-row flex-wrap gap-2">
-        <MoodChip />
+        <MoodChip isSharingRow={weather !== null} />
         {weather && <WeatherChip weather={weather} now={now} />}
       </View>
-      {/* The space is reserved, so the stories do not move when the weather arrives. */}
-      <View className="min-h-11">{weather && <WeatherAttribution />}</View>
     </View>
   );
 }

@@ -13,7 +13,6 @@ import { getMoodAccent } from "../../theme/colors";
 import { useColors } from "../../theme/Theme";
 import { useActiveMood } from "../history/useActiveMood";
 import { ToggleHint } from "../rewrite/ToggleHint";
-import { useSetting } from "../settings/useSettings";
 import { FeedBanner } from "./FeedBanner";
 import { FeedEmptyState } from "./FeedEmptyState";
 import { FeedHeader } from "./FeedHeader";
@@ -23,6 +22,7 @@ import type { FeedTab } from "./feedSnapshot";
 import { FeedTabs } from "./FeedTabs";
 import { NewStoriesButton } from "./NewStoriesButton";
 import { useFeedContent } from "./useFeedContent";
+import { usePinnedTabs } from "./usePinnedTabs";
 
 /** Lets the last row scroll clear of the "Show new stories" button. */
 const LIST_BOTTOM_PADDING = 32;
@@ -36,23 +36,22 @@ export function FeedScreen(): ReactNode {
 
   const [tab, setTab] = useState<FeedTab>("forYou");
   const [isPullRefreshing, setIsPullRefreshing] = useState(false);
-  const [areTabsPinned, setAreTabsPinned] = useState(false);
-  const headerHeight = useRef(Infinity);
+  const { areTabsPinned, getPinnedOffset, handleHeaderLayout, updateScrollOffset } =
+    usePinnedTabs();
   const listRef = useRef<FlashListRef<FeedRow>>(null);
   const content = useFeedContent(tab);
-  const hasSeenToggleHint = useSetting("hasSeenToggleHint");
   useScrollToTop(listRef);
 
   const scrollToTop = useCallback(() => listRef.current?.scrollToTop({ animated: true }), []);
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     lockStoryOrder();
-    setAreTabsPinned(nativeEvent.contentOffset.y >= Math.floor(headerHeight.current));
+    updateScrollOffset(nativeEvent);
   }
 
   function selectPinnedTab(selectedTab: FeedTab): void {
     setTab(selectedTab);
-    listRef.current?.scrollToOffset({ offset: headerHeight.current, animated: false });
+    listRef.current?.scrollToOffset({ offset: getPinnedOffset(), animated: false });
   }
 
   async function handlePullToRefresh(): Promise<void> {
@@ -96,21 +95,14 @@ export function FeedScreen(): ReactNode {
           }
           ListHeaderComponent={
             <>
-              <FeedHeader
-                accent={accent}
-                onLayout={({ nativeEvent }) => (headerHeight.current = nativeEvent.layout.height)}
-              />
+              <FeedHeader accent={accent} onLayout={handleHeaderLayout} />
               <View aria-hidden={areTabsPinned}>
                 <FeedTabs tab={tab} onChange={setTab} />
               </View>
               {content.rows.length > 0 && (
                 <>
                   <FeedBanner isLoaded={content.isLoaded} />
-                  {!hasSeenToggleHint && (
-                    <View className="px-gutter pb-3">
-                      <ToggleHint />
-                    </View>
-                  )}
+                  <ToggleHint />
                 </>
               )}
             </>
@@ -123,7 +115,7 @@ export function FeedScreen(): ReactNode {
         />
         {/* FlashList's sticky header would leave two copies of the tabs for a screen reader. */}
         {areTabsPinned && (
-          <View className="absolute inset-x-0 top-0 border-b border-border">
+          <View testID="pinned-tabs" className="absolute inset-x-0 top-0 border-b border-border">
             <FeedTabs tab={tab} onChange={selectPinnedTab} />
           </View>
         )}

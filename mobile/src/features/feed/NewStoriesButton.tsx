@@ -21,7 +21,9 @@ export function NewStoriesButton({ scrollToTop }: { scrollToTop: () => void }): 
   return (
     <View className="absolute bottom-3 self-center">
       <FadeIn>
-        <Button label="Show new stories" icon="arrow-up" size="small" onPress={showNewStories} />
+        <View className="rounded-full bg-background p-1">
+          <Button label="Show new stories" icon="arrow-up" size="small" onPress={showNewStories} />
+        </View>
       </FadeIn>
     </View>
   );

@@ -1,4 +1,4 @@
-import type { Article } from "@softspoken/domain";
+import { splitParagraphs, type Article } from "@softspoken/domain";
 import { router } from "expo-router";
 import { memo, type ReactNode } from "react";
 import { Pressable, View } from "react-native";
@@ -7,7 +7,7 @@ import { Touchable } from "../../components/ui/Touchable";
 import { useIsRead } from "../history/useIsRead";
 import { CardRewriteNote } from "../rewrite/CardRewriteNote";
 import { RewriteToggle } from "../rewrite/RewriteToggle";
-import { useCardRewrite } from "../rewrite/useCardRewrite";
+import { useStoryVersion, type StoryVersion } from "../rewrite/useStoryVersion";
 import { EmotionalLabel } from "./EmotionalLabel";
 import { describeStoryMeta, StoryMeta } from "./StoryMeta";
 import { useCurrentTime } from "./useCurrentTime";
@@ -18,13 +18,23 @@ interface StoryCardProps {
   isDeferred: boolean;
 }
 
+function getCardText(article: Article, version: StoryVersion): { title: string; excerpt: string } {
+  if (version.status === "rewritten") {
+    const { title, passages } = version.rewrite;
+    return { title, excerpt: passages[0]?.rewrite ?? "" };
+  }
+  const excerpt = article.summary || (splitParagraphs(article.bodyText ?? "")[0] ?? "");
+  return { title: article.title, excerpt };
+}
+
 export const StoryCard = memo(function StoryCard({
   article,
   isDeferred,
 }: StoryCardProps): ReactNode {
-  const { title, excerpt } = useCardRewrite(article);
-  const isRead = useIsRead(article.id);
   const now = useCurrentTime();
+  const state = useStoryVersion(article, now);
+  const isRead = useIsRead(article.id);
+  const { title, excerpt } = getCardText(article, state.version);
   const visibleExcerpt = isDeferred ? "" : excerpt;
 
   const openArticle = (): void =>
@@ -42,7 +52,7 @@ export const StoryCard = memo(function StoryCard({
         onPress={openArticle}
         className="gap-1.5 pb-2 pt-4"
       >
-        <StoryMeta article={article} suffix={isRead ? "Read" : undefined} />
+        <StoryMeta article={article} now={now} suffix={isRead ? "Read" : undefined} />
         <Text variant="cardTitle" color={isRead ? "textMuted" : "text"}>
           {title}
         </Text>
@@ -52,7 +62,7 @@ export const StoryCard = memo(function StoryCard({
           </Text>
         )}
       </Touchable>
-      <CardRewriteNote article={article} />
+      <CardRewriteNote state={state} />
       <View className="flex-row items-center gap-3">
         {/* Extends the card's tap area. Screen readers get the link above and the label itself. */}
         <Pressable
@@ -63,7 +73,7 @@ export const StoryCard = memo(function StoryCard({
         >
           <EmotionalLabel label={article.label} variant="compact" />
         </Pressable>
-        <RewriteToggle article={article} />
+        <RewriteToggle article={article} state={state} />
       </View>
     </View>
   );

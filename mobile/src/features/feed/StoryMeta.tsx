@@ -2,15 +2,19 @@ import { SECTION_NAMES, type Article } from "@softspoken/domain";
 import type { ReactNode } from "react";
 import { Text } from "../../components/ui/Text";
 import { describeAge, formatAge } from "./formatAge";
-import { useCurrentTime } from "./useCurrentTime";
 
 /** Returns the section, publisher and age as a screen reader speaks them. */
 export function describeStoryMeta({ section, source, publishedAt }: Article, now: Date): string {
   return `${SECTION_NAMES[section]}, ${source}, ${describeAge(publishedAt, now)}`;
 }
 
-export function StoryMeta({ article, suffix }: { article: Article; suffix?: string }): ReactNode {
-  const now = useCurrentTime();
+interface StoryMetaProps {
+  article: Article;
+  now: Date;
+  suffix?: string;
+}
+
+export function StoryMeta({ article, now, suffix }: StoryMetaProps): ReactNode {
   const details = [article.source, formatAge(article.publishedAt, now), suffix].filter(Boolean);
   return (
     <Text

@@ -1,5 +1,6 @@
 import { differenceInMinutes } from "date-fns/differenceInMinutes";
 import { minutesInDay, minutesInHour } from "date-fns/constants";
+import { formatCount } from "../../formatCount";
 
 const UNITS = [
   { name: "day", minuteCount: minutesInDay },
@@ -23,5 +24,5 @@ export function formatAge(time: string, now: Date): string {
 /** Returns the form for speech, such as "24 minutes ago". */
 export function describeAge(time: string, now: Date): string {
   const age = measureAge(time, now);
-  return age ? `${age.count} ${age.unit}${age.count === 1 ? "" : "s"} ago` : "just now";
+  return age ? `${formatCount(age.count, age.unit)} ago` : "just now";
 }

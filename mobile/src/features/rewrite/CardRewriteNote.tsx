@@ -1,4 +1,3 @@
-import type { Article } from "@softspoken/domain";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Icon, type IconName } from "../../components/ui/Icon";
@@ -6,7 +5,7 @@ import { Text } from "../../components/ui/Text";
 import type { ColorName } from "../../theme/colors";
 import { FAILURE_NOTICES } from "./failureNotices";
 import { useRewriteResetText } from "./useRewriteResetText";
-import { useStoryVersion } from "./useStoryVersion";
+import type { StoryVersionState } from "./useStoryVersion";
 
 interface NoteProps {
   icon: IconName;
@@ -32,8 +31,8 @@ function LimitNote(): ReactNode {
   return <Note icon={icon} color="accentAmber" text={`${title}. ${useRewriteResetText()}`} />;
 }
 
-export function CardRewriteNote({ article }: { article: Article }): ReactNode {
-  const { version } = useStoryVersion(article);
+export function CardRewriteNote({ state }: { state: StoryVersionState }): ReactNode {
+  const { version, disabledReason } = state;
   switch (version.status) {
     case "original":
       return null;
@@ -49,7 +48,8 @@ export function CardRewriteNote({ article }: { article: Article }): ReactNode {
     case "failed": {
       if (version.failure === "limit") return <LimitNote />;
       const { icon, title, isRetryable } = FAILURE_NOTICES[version.failure];
-      const shouldSuggestRetry = isRetryable && version.failure !== "busy";
+      const shouldSuggestRetry =
+        isRetryable && version.failure !== "busy" && disabledReason === null;
       const text = shouldSuggestRetry ? `${title}. Tap C to try again.` : title;
       return <Note icon={icon} color="accentAmber" text={text} />;
     }

@@ -1,18 +1,32 @@
 import type { Article } from "@softspoken/domain";
 import type { ReactNode } from "react";
+import { AccessibilityInfo } from "react-native";
 import { Tooltip } from "../../components/ui/Tooltip";
 import { Touchable } from "../../components/ui/Touchable";
 import { playHaptic } from "../../services/haptics";
+import { FAILURE_NOTICES } from "./failureNotices";
+import type { RewriteFailure } from "./fetchRewrite";
 import { ToggleMark } from "./ToggleMark";
 import { useSelectVersion } from "./useSelectVersion";
-import { useStoryVersion } from "./useStoryVersion";
+import type { StoryVersionState } from "./useStoryVersion";
 
 const SPOKEN_HINT = "Switches this story between the original and wording that suits your mood";
 
+/** The card's note cannot announce itself: it would do so each time it scrolled into view. */
+function announceFailure(failure: RewriteFailure): void {
+  AccessibilityInfo.announceForAccessibility(FAILURE_NOTICES[failure].title);
+}
+
 /** The "C" button of a story card. */
-export function RewriteToggle({ article }: { article: Article }): ReactNode {
-  const { version, isRewrittenSelected, disabledReason } = useStoryVersion(article);
-  const { selectOriginal, selectRewritten } = useSelectVersion(article);
+export function RewriteToggle({
+  article,
+  state,
+}: {
+  article: Article;
+  state: StoryVersionState;
+}): ReactNode {
+  const { version, isRewrittenSelected, disabledReason } = state;
+  const { selectOriginal, selectRewritten } = useSelectVersion(article, announceFailure);
   const isGenerating = version.status === "generating";
 
   function toggleVersion(): void {

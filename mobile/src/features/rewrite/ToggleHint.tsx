@@ -11,7 +11,7 @@ export function ToggleHint(): ReactNode {
   const saveSettings = useSaveSettings();
   if (hasSeenToggleHint) return null;
   return (
-    <View className="flex-row items-center gap-3 rounded-card bg-primaryMuted px-4 py-2">
+    <View className="mx-gutter mb-3 flex-row items-center gap-3 rounded-card bg-primaryMuted px-4 py-2">
       <ToggleMark isOn />
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
         <Text variant="small" className="grow basis-36 py-1">

@@ -1,6 +1,5 @@
 import {
   checkRewrite,
-  computeMoodKey,
   countWords,
   getArticleText,
   getUsage,
@@ -15,6 +14,7 @@ import {
 import { getErrorCode, type ApiErrorCode } from "../../services/ApiError";
 import type { ReaderContext } from "../../session/readerContext";
 import type { EntitlementStore } from "../paywall/entitlementStore";
+import type { RewriteMood } from "./rewriteMood";
 
 export type RewriteFailure =
   "unsafe" | "timeout" | "unavailable" | "busy" | "unreachable" | "tooLong" | "limit";
@@ -43,16 +43,20 @@ export function hasRewritesLeft(entitlement: Entitlement | null): boolean {
  * limit, because it repeats a rewrite that was already charged today for free.
  */
 export async function fetchRewrite(
-  { services, callAsReader }: ReaderContext,
+  { callAsReader }: ReaderContext,
   entitlement: EntitlementStore,
   article: Article,
-  mood: string,
+  mood: RewriteMood,
 ): Promise<RewriteResult> {
   const source = getRewriteSource(article);
   if (countWords(source.text) > MAX_REWRITE_WORD_COUNT) return { failure: "tooLong" };
   try {
-    const moodKey = await computeMoodKey(mood, (text) => services.device.hashText(text));
-    const body: RewriteRequest = { articleId: article.id, ...source, moodKey, mood };
+    const body: RewriteRequest = {
+      articleId: article.id,
+      ...source,
+      moodKey: mood.key,
+      mood: mood.name,
+    };
     const { data } = await callAsReader({ name: "rewrite", body });
     const response = rewriteResponseSchema.parse(data);
     if (response.status === "failed") return { failure: response.reason };

@@ -4,8 +4,14 @@ import { createSignedInPhone, type FakePhone } from "../../../test/fakePhone";
 import { openTestSession } from "../../../test/openTestSession";
 import { CACHE_LIMITS, openRewriteCache } from "./rewriteCache";
 
-function createRewrite(title = "Storm"): CheckedRewrite {
-  return { originalTitle: "Monster storm", title, isTitleFallback: false, passages: [], facts: [] };
+function createRewrite(title = "Flood"): CheckedRewrite {
+  return {
+    originalTitle: "Terrifying flood",
+    title,
+    isTitleFallback: false,
+    passages: [],
+    facts: [],
+  };
 }
 
 async function openCache(phone: FakePhone) {

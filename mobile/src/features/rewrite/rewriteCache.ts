@@ -1,4 +1,5 @@
 import { checkedRewriteSchema, type CheckedRewrite } from "@softspoken/domain";
+import { millisecondsInWeek } from "date-fns/constants";
 import { z } from "zod";
 import type { ReaderContext } from "../../session/readerContext";
 import { CACHE_PREFIX } from "../../storage/readerStorage";
@@ -9,14 +10,10 @@ const KEY_PREFIX = `${CACHE_PREFIX}rewrite/`;
 export const CACHE_LIMITS = {
   entryCount: 120,
   totalLength: 1_500_000,
-  lifetimeMs: 7 * 24 * 60 * 60 * 1000,
+  lifetimeMs: millisecondsInWeek,
 };
 
-const entrySchema = z.object({
-  rewriteId: z.string(),
-  savedAt: z.number(),
-  rewrite: checkedRewriteSchema,
-});
+const entrySchema = z.object({ savedAt: z.number(), rewrite: checkedRewriteSchema });
 type CacheEntry = z.infer<typeof entrySchema>;
 
 interface CacheRow extends CacheEntry {
@@ -33,10 +30,7 @@ export interface RewriteCache {
 }
 
 /** Loads the stored rewrites. Each has a row of its own, and the oldest are evicted first. */
-export async function openRewriteCache({
-  storage,
-  services,
-}: ReaderContext): Promise<RewriteCache> {
+export async function openRewriteCache({ storage }: ReaderContext): Promise<RewriteCache> {
   const keys = await storage.listKeys(KEY_PREFIX).catch(() => []);
   const storedRows = await Promise.all(
     keys.map(async (key) => {
@@ -54,11 +48,12 @@ export async function openRewriteCache({
 
   await removeEvictedRows(keys);
   return {
-    getRewrites: () => Object.fromEntries(rows.map((row) => [row.rewriteId, row.rewrite])),
+    getRewrites: () =>
+      Object.fromEntries(rows.map((row) => [row.key.slice(KEY_PREFIX.length), row.rewrite])),
 
     async saveRewrite(rewriteId, rewrite) {
-      const key = KEY_PREFIX + (await services.device.hashText(rewriteId));
-      const entry = { rewriteId, savedAt: Date.now(), rewrite };
+      const key = KEY_PREFIX + rewriteId;
+      const entry = { savedAt: Date.now(), rewrite };
       const otherRows = rows.filter((row) => row.key !== key);
       rows = selectRowsWithinLimits([createRow(key, entry), ...otherRows]);
       await removeEvictedRows(otherRows.map((row) => row.key));

@@ -1,11 +1,7 @@
-import {
-  collapseWhitespace,
-  isRewriteOf,
-  type Article,
-  type RewriteSource,
-} from "@softspoken/domain";
+import { isRewriteOf, type Article, type CheckIn, type RewriteSource } from "@softspoken/domain";
 import { createStore, type StoreApi } from "zustand";
 import type { ReaderContext } from "../../session/readerContext";
+import type { HistoryStore } from "../history/historyStore";
 import type { EntitlementStore } from "../paywall/entitlementStore";
 import { readCardPreferences, writeCardPreference, type CardPreferences } from "./cardPreferences";
 import {
@@ -15,6 +11,7 @@ import {
   type RewriteFailure,
 } from "./fetchRewrite";
 import { openRewriteCache, type RewritesById } from "./rewriteCache";
+import { createRewriteMood, type RewriteMood } from "./rewriteMood";
 
 /** A request that is running, or that has failed. A successful one leaves only its rewrite. */
 export interface RewriteAttempt {
@@ -25,20 +22,21 @@ export interface RewriteAttempt {
 }
 
 interface RewriteState {
+  /** The active mood. It is held here because its key is computed asynchronously. */
+  mood: RewriteMood | null;
   rewrites: RewritesById;
   attempts: Record<string, RewriteAttempt | undefined>;
   cardPreferences: CardPreferences;
   /** Reuses a stored or running rewrite. Resolves to the failure, or to null. Never rejects. */
-  requestRewrite: (article: Article, mood: string) => Promise<RewriteFailure | null>;
+  requestRewrite: (article: Article, mood: RewriteMood) => Promise<RewriteFailure | null>;
   /** Rejects when the choice was not persisted; it then holds until the app closes. */
   setCardPreference: (articleId: string, showRewritten: boolean) => Promise<void>;
 }
 
 export type RewriteStore = StoreApi<RewriteState>;
 
-/** Two moods share an id exactly when they share a mood key, whose hash is asynchronous. */
-export function getRewriteId(articleId: string, mood: string): string {
-  return JSON.stringify([articleId, collapseWhitespace(mood).toLowerCase()]);
+export function getRewriteId(articleId: string, mood: RewriteMood): string {
+  return `${mood.key}/${articleId}`;
 }
 
 export function isAttemptFor(attempt: RewriteAttempt, source: RewriteSource): boolean {
@@ -47,14 +45,17 @@ export function isAttemptFor(attempt: RewriteAttempt, source: RewriteSource): bo
 
 export async function createRewriteStore(
   context: ReaderContext,
-  { entitlement }: { entitlement: EntitlementStore },
+  { entitlement, history }: { entitlement: EntitlementStore; history: HistoryStore },
 ): Promise<RewriteStore> {
-  const [cache, cardPreferences] = await Promise.all([
+  const hashText = (text: string): Promise<string> => context.services.device.hashText(text);
+  const [initialMood, cache, cardPreferences] = await Promise.all([
+    createRewriteMood(history.getState().activeCheckIn, hashText),
     openRewriteCache(context),
     readCardPreferences(context.storage),
   ]);
 
   const store = createStore<RewriteState>((set, get) => ({
+    mood: initialMood,
     rewrites: cache.getRewrites(),
     attempts: {},
     cardPreferences,
@@ -65,8 +66,9 @@ export async function createRewriteStore(
       const rewrite = get().rewrites[rewriteId];
       if (rewrite && isRewriteOf(rewrite, source)) return Promise.resolve(null);
       const attempt = get().attempts[rewriteId];
-      if (attempt && isAttemptFor(attempt, source) && isReusable(attempt))
+      if (attempt && isAttemptFor(attempt, source) && isReusable(attempt)) {
         return attempt.completion;
+      }
 
       const completion = runAttempt(article, mood, source);
       setAttempt(rewriteId, { source, failure: null, completion });
@@ -95,7 +97,7 @@ export async function createRewriteStore(
 
   async function runAttempt(
     article: Article,
-    mood: string,
+    mood: RewriteMood,
     source: RewriteSource,
   ): Promise<RewriteFailure | null> {
     const rewriteId = getRewriteId(article.id, mood);
@@ -114,14 +116,24 @@ export async function createRewriteStore(
     return null;
   }
 
+  async function updateMood(checkIn: CheckIn | null): Promise<void> {
+    const mood = await createRewriteMood(checkIn, hashText);
+    if (history.getState().activeCheckIn === checkIn) store.setState({ mood });
+  }
+
+  const unsubscribeFromHistory = history.subscribe(({ activeCheckIn }, previous) => {
+    if (activeCheckIn !== previous.activeCheckIn) void updateMood(activeCheckIn);
+  });
+  context.signal.addEventListener("abort", unsubscribeFromHistory);
+
   // An upgrade or a new day ends the limit state of every story.
-  const unsubscribe = entitlement.subscribe(({ current }, previous) => {
+  const unsubscribeFromEntitlement = entitlement.subscribe(({ current }, previous) => {
     if (current === previous.current || !hasRewritesLeft(current)) return;
     for (const [rewriteId, attempt] of Object.entries(store.getState().attempts)) {
       if (attempt?.failure === "limit") setAttempt(rewriteId, undefined);
     }
   });
-  context.signal.addEventListener("abort", unsubscribe);
+  context.signal.addEventListener("abort", unsubscribeFromEntitlement);
 
   return store;
 }

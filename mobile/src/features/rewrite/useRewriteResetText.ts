@@ -1,4 +1,4 @@
-import { isToday } from "date-fns";
+import { isToday } from "date-fns/isToday";
 import { useStore } from "zustand";
 import { useSession } from "../../session/SessionContext";
 import { useFormatTime } from "../../useFormatTime";

@@ -3,8 +3,8 @@ import { router, useNavigation } from "expo-router";
 import { showToast } from "../../components/ui/Toast";
 import { MESSAGES } from "../../messages";
 import { useSession } from "../../session/SessionContext";
-import { useActiveMood } from "../history/useActiveMood";
 import { useOpenPaywall } from "../paywall/useEntitlement";
+import type { RewriteFailure } from "./fetchRewrite";
 
 interface VersionActions {
   selectOriginal: () => void;
@@ -12,10 +12,12 @@ interface VersionActions {
   selectRewritten: () => void;
 }
 
-export function useSelectVersion(article: Article): VersionActions {
+export function useSelectVersion(
+  article: Article,
+  onFailure?: (failure: RewriteFailure) => void,
+): VersionActions {
   const { rewrites, entitlement } = useSession();
   const { requestRewrite, setCardPreference } = rewrites.getState();
-  const mood = useActiveMood();
   const navigation = useNavigation();
   const openPaywall = useOpenPaywall();
 
@@ -31,15 +33,22 @@ export function useSelectVersion(article: Article): VersionActions {
     return !isPremium && isAwaited && navigation.isFocused();
   }
 
-  async function showRewrite(moodName: string): Promise<void> {
-    const [failure] = await Promise.all([requestRewrite(article, moodName), savePreference(true)]);
+  async function selectRewritten(): Promise<void> {
+    const { mood } = rewrites.getState();
+    if (mood === null) {
+      router.navigate("/check-in");
+      return;
+    }
+    const [failure] = await Promise.all([requestRewrite(article, mood), savePreference(true)]);
     if (failure === "limit" && shouldOfferUpgrade()) {
-      openPaywall("rewrite", () => void requestRewrite(article, moodName));
+      openPaywall("rewrite", () => void requestRewrite(article, mood));
+    } else if (failure !== null) {
+      onFailure?.(failure);
     }
   }
 
   return {
     selectOriginal: () => void savePreference(false),
-    selectRewritten: () => (mood ? void showRewrite(mood.name) : router.navigate("/check-in")),
+    selectRewritten: () => void selectRewritten(),
   };
 }

@@ -4,19 +4,13 @@ import {
   listChanges,
   type Article,
   type CheckedRewrite,
-  type MoodPreset,
 } from "@softspoken/domain";
 import { useMemo } from "react";
 import { useStore } from "zustand";
 import { useIsOnline, useSession } from "../../session/SessionContext";
-import { useActiveMood } from "../history/useActiveMood";
 import { getRewriteSource, type RewriteFailure } from "./fetchRewrite";
+import type { RewriteMood } from "./rewriteMood";
 import { getRewriteId, isAttemptFor, type RewriteAttempt } from "./rewriteStore";
-
-export interface RewriteMood {
-  name: string;
-  preset: MoodPreset | null;
-}
 
 /** What a card or the Article screen shows. "failed" shows the original with an explanation. */
 export type StoryVersion =
@@ -38,10 +32,9 @@ const OFFLINE_REASON = "Adjusting the tone needs a connection.";
 
 /** Returns the stored rewrite of the article's current text for the active mood. */
 export function useStoredRewrite(article: Article): CheckedRewrite | null {
-  const mood = useActiveMood();
   const rewrite = useStore(
     useSession().rewrites,
-    (state) => mood && state.rewrites[getRewriteId(article.id, mood.name)],
+    ({ mood, rewrites }) => mood && rewrites[getRewriteId(article.id, mood)],
   );
   return useMemo(
     () => (rewrite && isRewriteOf(rewrite, getRewriteSource(article)) ? rewrite : null),
@@ -50,10 +43,9 @@ export function useStoredRewrite(article: Article): CheckedRewrite | null {
 }
 
 function useAttempt(article: Article): RewriteAttempt | null {
-  const mood = useActiveMood();
   const attempt = useStore(
     useSession().rewrites,
-    (state) => mood && state.attempts[getRewriteId(article.id, mood.name)],
+    ({ mood, attempts }) => mood && attempts[getRewriteId(article.id, mood)],
   );
   return attempt && isAttemptFor(attempt, getRewriteSource(article)) ? attempt : null;
 }
@@ -73,12 +65,13 @@ function resolveVersion(
 }
 
 /** Reads the state of one story under the active mood, whose age is taken at `now`. Starts nothing. */
-export function useStoryVersion(article: Article, now = new Date()): StoryVersionState {
-  const mood = useActiveMood();
+export function useStoryVersion(article: Article, now: Date): StoryVersionState {
+  const { rewrites } = useSession();
+  const mood = useStore(rewrites, (state) => state.mood);
   const rewrite = useStoredRewrite(article);
   const attempt = useAttempt(article);
   const isOnline = useIsOnline();
-  const preference = useStore(useSession().rewrites, (state) => state.cardPreferences[article.id]);
+  const preference = useStore(rewrites, (state) => state.cardPreferences[article.id]);
 
   const prefersRewritten = mood !== null && (preference ?? isMoodRecent(mood.createdAt, now));
   const version: StoryVersion = prefersRewritten

@@ -11,9 +11,17 @@ import { createArticle, createDeferred, createEntitlement } from "../../../../te
 import { openTestSession } from "../../../../test/openTestSession";
 import { ApiError } from "../../../services/ApiError";
 import type { FunctionRequest } from "../../../services/types";
+import type { RewriteMood } from "../rewriteMood";
 
 export const ORIGINAL_TITLE = createArticle().title;
 export const REWRITTEN_TITLE = "Strong gale batters Tarn Bay, cutting power to 3,100 homes";
+
+export const ANXIOUS_MOOD: RewriteMood = {
+  name: "Anxious",
+  preset: "anxious",
+  key: "anxious",
+  createdAt: new Date().toISOString(),
+};
 
 type ReadyResponse = Extract<RewriteResponse, { status: "ready" }>;
 
