@@ -139,7 +139,7 @@ describe("a failure", () => {
   it("needs no request for text over the word limit", async () => {
     const { phone, requestRewrite } = await openStore();
     const article = createArticle({ bodyText: "word ".repeat(4001) });
-    expect(await requestRewrite(article, "Anxious")).toBe("tooLong");
+    expect(await requestRewrite(article, ANXIOUS_MOOD)).toBe("tooLong");
     expect(phone.getRequests("rewrite")).toEqual([]);
   });
 
