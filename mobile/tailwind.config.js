@@ -20,7 +20,8 @@ module.exports = {
       transparent: "transparent",
       ...mapValues(tokens.colors.light, (_hex, name) => `rgb(var(--${name}) / <alpha-value>)`),
     },
-    fontFamily: mapValues(tokens.fonts, (family) => [family]),
+    // Under `extend`, or NativeWind's preset for phones replaces "sans" and "serif" with system fonts.
+    extend: { fontFamily: mapValues(tokens.fonts, (family) => [family]) },
     // Type is in rem and spacing in pixels, so only type follows the reader's text size.
     fontSize: mapValues(tokens.typeScale, (sizes) =>
       sizes.map((size) => `${size / PIXELS_PER_REM}rem`),
