@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
-import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { KeyboardAvoider } from "./KeyboardAvoider";
 import { useOverflowDivider } from "./useOverflowDivider";
 
 interface ScreenProps {
@@ -29,7 +30,7 @@ export function Screen({
       className="flex-1 bg-background"
       style={{ paddingTop: insets.top + 8, paddingBottom: isInTab ? 0 : insets.bottom }}
     >
-      <KeyboardAvoidingView behavior="padding" className="flex-1">
+      <KeyboardAvoider>
         {header}
         {isScrollable ? (
           <ScrollView
@@ -43,7 +44,7 @@ export function Screen({
           <View className="flex-1">{children}</View>
         )}
         {footer && <View className={`gap-2 px-gutter pb-4 pt-2 ${dividerClass}`}>{footer}</View>}
-      </KeyboardAvoidingView>
+      </KeyboardAvoider>
     </View>
   );
 }

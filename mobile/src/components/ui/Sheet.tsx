@@ -1,9 +1,11 @@
 import { useEffect, type ReactNode } from "react";
-import { KeyboardAvoidingView, Pressable, ScrollView, View } from "react-native";
+import { Pressable, ScrollView, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import tokens from "../../theme/tokens.json";
+import { DoubleTapGuard } from "./DoubleTapGuard";
+import { KeyboardAvoider } from "./KeyboardAvoider";
 import { useOverflowDivider } from "./useOverflowDivider";
 
 const ENTRY_OFFSET = 160;
@@ -38,9 +40,9 @@ export function Sheet({ label, onClose, footer, children }: SheetProps): ReactNo
     });
 
   return (
-    <KeyboardAvoidingView behavior="padding" className="flex-1">
+    <KeyboardAvoider bottomInset={insets.bottom}>
       <View
-        aria-modal
+        accessibilityViewIsModal
         aria-label={label}
         role="dialog"
         onAccessibilityEscape={onClose}
@@ -75,7 +77,8 @@ export function Sheet({ label, onClose, footer, children }: SheetProps): ReactNo
             )}
           </View>
         </Animated.View>
+        <DoubleTapGuard />
       </View>
-    </KeyboardAvoidingView>
+    </KeyboardAvoider>
   );
 }

@@ -10,17 +10,19 @@ interface SliderProps extends Omit<NativeSliderProps, "ref"> {
   valueText: string;
 }
 
+/** The library passes props straight to its native view, which ignores the `aria-*` aliases. */
 export function Slider({ label, valueText, ...props }: SliderProps): ReactNode {
   const colors = useColors();
   return (
     <NativeSlider
       tapToSeek
-      aria-label={label}
-      aria-valuetext={valueText}
+      accessibilityLabel={label}
+      accessibilityValue={{ text: valueText }}
       minimumTrackTintColor={colors.primary}
       maximumTrackTintColor={colors.border}
       thumbTintColor={colors.primary}
-      style={{ height: 44 }}
+      // This styles a wrapper; in a row, Android's 18 dp slider stretches to the wrapper's height.
+      style={{ height: 44, flexDirection: "row" }}
       {...props}
     />
   );

@@ -4,5 +4,5 @@ import type { ColorName } from "../../theme/colors";
 import { useColors } from "../../theme/Theme";
 
 export function Spinner({ color = "primary" }: { color?: ColorName }): ReactNode {
-  return <ActivityIndicator aria-label="Loading" color={useColors()[color]} />;
+  return <ActivityIndicator accessibilityLabel="Loading" color={useColors()[color]} />;
 }

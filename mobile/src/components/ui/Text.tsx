@@ -4,10 +4,13 @@ import type { ColorName } from "../../theme/colors";
 import { useColors } from "../../theme/Theme";
 import { getDirectionStyle } from "./textDirection";
 
+/** A phone clips text to its box, and the serif's accented capitals rise above its line height. */
+const SERIF_HEADING_CLASS = "font-serif-medium -mt-1 pt-1";
+
 const VARIANT_CLASSES = {
-  title: "font-serif-medium text-title",
-  headline: "font-serif-medium text-headline",
-  cardTitle: "font-serif-medium text-card-title",
+  title: `${SERIF_HEADING_CLASS} text-title`,
+  headline: `${SERIF_HEADING_CLASS} text-headline`,
+  cardTitle: `${SERIF_HEADING_CLASS} text-card-title`,
   articleBody: "font-serif text-article",
   quote: "font-serif text-body",
   digit: "font-sans-medium text-headline",

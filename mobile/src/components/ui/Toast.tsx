@@ -1,10 +1,12 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { FullWindowOverlay } from "react-native-screens";
 import { toast, Toaster } from "sonner-native";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 import { useAnnouncement } from "./useAnnouncement";
+import { useKeyboardHeight } from "./useKeyboardHeight";
 
 const VISIBLE_DURATION_MS = 6000;
 /** Clears the tab bar or a screen's footer. */
@@ -55,12 +57,24 @@ export function dismissToasts(): void {
   toast.dismiss();
 }
 
+/** Draws above modal screens on iOS. The library's default overlay confines VoiceOver to the toast. */
+function ToastOverlay({ children }: { children: ReactNode }): ReactNode {
+  if (Platform.OS !== "ios") return children;
+  return (
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+      {children}
+    </FullWindowOverlay>
+  );
+}
+
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
   return (
     <Toaster
       position="bottom-center"
-      offset={insets.bottom + BOTTOM_OFFSET}
+      offset={insets.bottom + keyboardHeight + BOTTOM_OFFSET}
+      ToasterOverlayWrapper={ToastOverlay}
       duration={VISIBLE_DURATION_MS}
       visibleToasts={2}
     />

@@ -35,11 +35,12 @@ export function CodeField({ code, onChange, isInvalid }: CodeFieldProps): ReactN
           </View>
         ))}
       </View>
-      {/* Faint rather than invisible: iOS sends no touches, and so no Paste menu, at opacity 0. */}
+      {/* Faint, because opacity 0 on iOS and `caretHidden` on Android each disable the Paste menu. */}
       <TextInput
         aria-label="Sign-in code"
         autoFocus
-        caretHidden
+        // A tap on the first cell would otherwise put the caret between the invisible digits.
+        selection={{ start: code.length, end: code.length }}
         value={code}
         onChangeText={(text) => onChange(parseTypedCode(text, code))}
         onFocus={() => setIsFocused(true)}
@@ -49,7 +50,7 @@ export function CodeField({ code, onChange, isInvalid }: CodeFieldProps): ReactN
         textContentType="oneTimeCode"
         keyboardAppearance={useScheme()}
         selectionColor="transparent"
-        className="absolute inset-0 text-transparent opacity-5 outline-none"
+        className="absolute inset-0 text-transparent opacity-[0.02] outline-none"
       />
     </View>
   );

@@ -1,15 +1,17 @@
 import { emailSchema } from "@softspoken/domain";
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
-import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { Keyboard, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 import { Landscape } from "../../components/brand/Landscape";
 import { Logo } from "../../components/brand/Logo";
 import { Banner, type BannerProps } from "../../components/ui/Banner";
 import { Button } from "../../components/ui/Button";
+import { KeyboardAvoider } from "../../components/ui/KeyboardAvoider";
 import { Text } from "../../components/ui/Text";
 import { TextField } from "../../components/ui/TextField";
+import { useOverflowDivider } from "../../components/ui/useOverflowDivider";
 import { useAccountStore } from "../../session/AccountContext";
 import type { SignOutReason } from "../../session/accountStore";
 import { useSignInRequest } from "./useSignInRequest";
@@ -38,6 +40,7 @@ const SIGN_OUT_NOTICES: Record<SignOutReason, BannerProps | null> = {
 
 export function WelcomeScreen(): ReactNode {
   const insets = useSafeAreaInsets();
+  const { dividerClass, scrollProps } = useOverflowDivider();
   const { signOutReason, requestCode } = useStore(useAccountStore());
   const { pendingName, error, clearError, runRequest } = useSignInRequest<"send">();
   const [typedEmail, setTypedEmail] = useState("");
@@ -54,6 +57,8 @@ export function WelcomeScreen(): ReactNode {
     const email = emailSchema.safeParse(typedEmail).data;
     setIsEmailInvalid(email === undefined);
     if (email === undefined) return;
+    // Android sends no event for a keyboard that stays open, so the next screen would not avoid it.
+    Keyboard.dismiss();
     runRequest("send", async () => {
       await requestCode(email);
       router.navigate("/code");
@@ -62,11 +67,12 @@ export function WelcomeScreen(): ReactNode {
 
   return (
     <View className="flex-1 bg-background" style={{ paddingBottom: insets.bottom }}>
-      <KeyboardAvoidingView behavior="padding" className="flex-1">
+      <KeyboardAvoider>
         <ScrollView
           keyboardShouldPersistTaps="handled"
           bounces={false}
           contentContainerClassName="grow"
+          {...scrollProps}
         >
           <View className="grow" style={{ minHeight: insets.top + 140 }}>
             <Landscape accent="primary" />
@@ -91,7 +97,7 @@ export function WelcomeScreen(): ReactNode {
             </Text>
           </View>
         </ScrollView>
-        <View className="gap-3 px-gutter pb-4 pt-2">
+        <View className={`gap-3 px-gutter pb-4 pt-2 ${dividerClass}`}>
           {notice && <Banner {...notice} />}
           <TextField
             label="Email address"
@@ -115,7 +121,7 @@ export function WelcomeScreen(): ReactNode {
             No password. Your history stays on this phone.
           </Text>
         </View>
-      </KeyboardAvoidingView>
+      </KeyboardAvoider>
     </View>
   );
 }

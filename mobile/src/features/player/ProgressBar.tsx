@@ -28,21 +28,24 @@ export function ProgressBar({ durationSec }: { durationSec: number }): ReactNode
         skipBy(nativeEvent.actionName === "increment" ? SKIP_INTERVAL_SEC : -SKIP_INTERVAL_SEC)
       }
     >
-      <Slider
-        aria-hidden
-        testID="progress-slider"
-        label="Position"
-        valueText={valueText}
-        minimumValue={0}
-        maximumValue={durationSec}
-        value={drag?.startSec ?? positionSec}
-        onSlidingStart={() => setDrag({ startSec: positionSec, currentSec: positionSec })}
-        onValueChange={(currentSec) => setDrag((current) => current && { ...current, currentSec })}
-        onSlidingComplete={(targetSec) => {
-          seekTo(targetSec);
-          setDrag(null);
-        }}
-      />
+      <View aria-hidden>
+        <Slider
+          testID="progress-slider"
+          label="Position"
+          valueText={valueText}
+          minimumValue={0}
+          maximumValue={durationSec}
+          value={drag?.startSec ?? positionSec}
+          onSlidingStart={() => setDrag({ startSec: positionSec, currentSec: positionSec })}
+          onValueChange={(currentSec) =>
+            setDrag((current) => current && { ...current, currentSec })
+          }
+          onSlidingComplete={(targetSec) => {
+            seekTo(targetSec);
+            setDrag(null);
+          }}
+        />
+      </View>
       <View className="pointer-events-none -mt-2 flex-row justify-between">
         <TimeLabel>{formatDuration(elapsedSec)}</TimeLabel>
         <TimeLabel>{`−${formatDuration(durationSec - elapsedSec)}`}</TimeLabel>

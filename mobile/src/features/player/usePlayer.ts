@@ -28,7 +28,7 @@ interface StoredNarrations {
 export function useStoredNarrations(source: NarrationSource | null): StoredNarrations {
   const records = useStore(useSession().player.getState().library, (state) => state.records);
   const narratorId = useNarratorId();
-  const textHash = useTextHash(source ? getSpokenText(source) : "");
+  const textHash = useTextHash(source && getSpokenText(source));
   if (textHash === null) return { storedNarratorIds: [], hasFailed: false };
   return {
     storedNarratorIds: listStoredNarratorIds(records, textHash),
@@ -37,10 +37,11 @@ export function useStoredNarrations(source: NarrationSource | null): StoredNarra
 }
 
 /** Returns null until the hash of this `text` is known. */
-function useTextHash(text: string): string | null {
+function useTextHash(text: string | null): string | null {
   const { device } = useServices();
   const [result, setResult] = useState<{ text: string; hash: string } | null>(null);
   useEffect(() => {
+    if (text === null) return;
     let isCurrent = true;
     void device.hashText(text).then((hash) => isCurrent && setResult({ text, hash }));
     return () => {

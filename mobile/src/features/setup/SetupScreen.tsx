@@ -3,6 +3,7 @@ import { useFocusEffect } from "expo-router";
 import { useCallback, useState, type ReactNode } from "react";
 import { BackHandler, View } from "react-native";
 import { Button } from "../../components/ui/Button";
+import { DoubleTapGuard } from "../../components/ui/DoubleTapGuard";
 import { FadeIn } from "../../components/ui/FadeIn";
 import { PageTitle } from "../../components/ui/PageTitle";
 import { Screen } from "../../components/ui/Screen";
@@ -11,9 +12,9 @@ import { TopBar } from "../../components/ui/TopBar";
 import { useAnnouncement } from "../../components/ui/useAnnouncement";
 import { NarratorPicker } from "../player/NarratorPicker";
 import { useSaveSettings, useSetting } from "../settings/useSettings";
+import { ChangeAccountSheet } from "./ChangeAccountSheet";
 import { InterestPicker } from "./InterestPicker";
 import { RegionPicker } from "./RegionPicker";
-import { ChangeAccountSheet } from "./ChangeAccountSheet";
 import { StepIndicator } from "./StepIndicator";
 
 const STEP_NAMES = ["Interests", "Region", "Narrator"] as const;
@@ -72,7 +73,7 @@ export function SetupScreen(): ReactNode {
       ),
     },
     {
-      title: "Who should read to you?",
+      title: "Who should read to\u00a0you?",
       subtitle: "Tap play to hear five seconds.",
       content: <NarratorPicker />,
       status: hasInterests
@@ -98,7 +99,10 @@ export function SetupScreen(): ReactNode {
               {step.status}
             </Text>
           )}
-          {step.action}
+          <View>
+            {step.action}
+            <DoubleTapGuard />
+          </View>
         </>
       }
     >

@@ -20,10 +20,12 @@ export function UnreadableDataNotice(): ReactNode {
   const [unreadableCount, setUnreadableCount] = useState<number | null>(null);
 
   useEffect(() => {
-    void findUnreportedCount(storage).then(setUnreadableCount);
-    return storage.observeUnreadableValues(
-      () => void findUnreportedCount(storage).then(setUnreadableCount),
-    );
+    function refreshCount(): void {
+      // When the keys cannot be listed, the next launch counts again.
+      findUnreportedCount(storage).then(setUnreadableCount, () => undefined);
+    }
+    refreshCount();
+    return storage.observeUnreadableValues(refreshCount);
   }, [storage]);
 
   if (unreadableCount === null) return null;
