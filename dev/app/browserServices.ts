@@ -22,6 +22,8 @@ export const browserDocuments: Documents = {
     return Promise.resolve();
   },
 
+  deleteSharedFiles: () => Promise.resolve(),
+
   async pickJsonFile() {
     const { assets } = await getDocumentAsync();
     return assets?.[0]?.file?.text() ?? null;

@@ -98,6 +98,7 @@ export function createFakePhone() {
     },
     documents: {
       shareJsonFile: async (_fileName, content) => void (files.shared = content),
+      deleteSharedFiles: async () => void (files.shared = null),
       pickJsonFile: async () => files.toPick,
     },
   };

@@ -23,7 +23,8 @@ export const device: Device = {
 
   observeConnection(listener) {
     const reportState = (state: NetworkState): void => listener(state.isConnected !== false);
-    void getNetworkStateAsync().then(reportState);
+    // After a failure the app counts as online until the first change.
+    getNetworkStateAsync().then(reportState, () => undefined);
     const subscription = addNetworkStateListener(reportState);
     return () => subscription.remove();
   },

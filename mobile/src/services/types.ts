@@ -85,6 +85,8 @@ export interface Device {
 
 export interface Documents {
   shareJsonFile(fileName: string, content: string): Promise<void>;
+  /** Deletes the copies that `shareJsonFile` left on the phone. */
+  deleteSharedFiles(): Promise<void>;
   /** Resolves to the chosen file's text, or to null when the reader cancels. */
   pickJsonFile(): Promise<string | null>;
 }

@@ -33,6 +33,13 @@ it("deletes the reader's audio files", async () => {
   expect(deleteAllFiles).toHaveBeenCalledWith(TEST_ACCOUNT.uid);
 });
 
+it("deletes the phone's copy of an exported history", async () => {
+  const phone = await createSignedInPhone();
+  await phone.services.documents.shareJsonFile("history.json", "{}");
+  await (await startAccountStore(phone)).deleteAccount();
+  expect(phone.files.shared).toBeNull();
+});
+
 it("erases nothing when the server does not answer", async () => {
   const phone = await createSignedInPhone();
   await requestDeletionWithoutResponse(phone);

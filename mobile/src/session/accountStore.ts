@@ -70,6 +70,7 @@ export function createAccountStore(services: Services): AccountStore {
         await saveAccount({ ...account, deletion: signOutReason }).catch(() => undefined);
         await eraseReaderStorage(storage, uid);
         await services.audioFiles.deleteAllFiles(uid);
+        await services.documents.deleteSharedFiles();
       }
       await auth.signOut();
       await removeAccount(storage);
