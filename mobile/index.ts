@@ -6,7 +6,7 @@ import { getReactNativePersistence, initializeAuth } from "firebase/auth";
 import { createElement } from "react";
 import { AppRoot } from "./src/AppRoot";
 import { audioFiles } from "./src/services/audio/audioFiles";
-import { createAudioPlayer } from "./src/services/audio/audioPlayer";
+import { getAudioPlayer } from "./src/services/audio/audioPlayer";
 import { readAppConfig } from "./src/services/config";
 import { device } from "./src/services/device";
 import { documents } from "./src/services/documents";
@@ -32,7 +32,9 @@ const services: Services = {
   storage: AsyncStorage,
   device,
   documents,
-  audioPlayer: createAudioPlayer(),
+  get audioPlayer() {
+    return getAudioPlayer();
+  },
   audioFiles,
   createBilling: createServerBilling,
 };

@@ -50,7 +50,9 @@ export const services: Services = {
   storage: AsyncStorage,
   device: isBrowser ? browserDevice : device,
   documents: isBrowser ? browserDocuments : documents,
-  audioPlayer: audio.audioPlayer,
+  get audioPlayer() {
+    return audio.getAudioPlayer();
+  },
   audioFiles: audio.audioFiles,
   createBilling: createFakeBilling,
 };

@@ -2,12 +2,12 @@ import { createVideoPlayer, VideoView } from "expo-video";
 import { useEffect, useRef, type ReactNode } from "react";
 import { Platform } from "react-native";
 import { audioFiles } from "../../../mobile/src/services/audio/audioFiles";
-import { createAudioPlayer } from "../../../mobile/src/services/audio/audioPlayer";
+import { createAudioPlayer, getAudioPlayer } from "../../../mobile/src/services/audio/audioPlayer";
 import type { AudioFiles, AudioPlayer } from "../../../mobile/src/services/audio/types";
 import { browserAudioFiles } from "./browserAudioFiles";
 
 interface DevelopmentAudio {
-  audioPlayer: AudioPlayer;
+  getAudioPlayer: () => AudioPlayer;
   audioFiles: AudioFiles;
   /** Render once, beside the app. */
   AudioHost: () => ReactNode;
@@ -15,10 +15,11 @@ interface DevelopmentAudio {
 
 export function createDevelopmentAudio(): DevelopmentAudio {
   if (Platform.OS !== "web") {
-    return { audioPlayer: createAudioPlayer(), audioFiles, AudioHost: () => null };
+    return { getAudioPlayer, audioFiles, AudioHost: () => null };
   }
 
   const player = createVideoPlayer(null);
+  const audioPlayer = createAudioPlayer(player);
 
   /** In a browser, expo-video makes sound only through a mounted view. */
   function AudioHost(): ReactNode {
@@ -30,7 +31,7 @@ export function createDevelopmentAudio(): DevelopmentAudio {
     return <VideoView ref={viewRef} player={player} style={{ display: "none" }} />;
   }
 
-  return { audioPlayer: createAudioPlayer(player), audioFiles: browserAudioFiles, AudioHost };
+  return { getAudioPlayer: () => audioPlayer, audioFiles: browserAudioFiles, AudioHost };
 }
 
 /**

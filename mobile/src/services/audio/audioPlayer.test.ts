@@ -13,7 +13,7 @@ describe.each(["ios", "android"] as const)("on %s", (platform) => {
   function createPlayers() {
     const video = new FakeVideoPlayer(platform);
     createVideoPlayer.mockReturnValue(video);
-    const player = createAudioPlayer();
+    const player = createAudioPlayer(createVideoPlayer(null));
     const events: AudioEvent[] = [];
     player.observeEvents((event) => events.push(event));
     return { video, player, events };

@@ -4,8 +4,16 @@ import type { AudioEvent, AudioPlayer, AudioTrack } from "./types";
 
 const PROGRESS_INTERVAL_SEC = 0.5;
 
+let sharedAudioPlayer: AudioPlayer | undefined;
+
+/** Creates the player on first use: on Android that needs an Activity, which module loading may precede. */
+export function getAudioPlayer(): AudioPlayer {
+  sharedAudioPlayer ??= createAudioPlayer(createVideoPlayer(null));
+  return sharedAudioPlayer;
+}
+
 /** `player` lives as long as the process, so it is never released. */
-export function createAudioPlayer(player: VideoPlayer = createVideoPlayer(null)): AudioPlayer {
+export function createAudioPlayer(player: VideoPlayer): AudioPlayer {
   const listeners = new Set<(event: AudioEvent) => void>();
   const enqueueTask = createTaskQueue();
   /** What to apply once the latest track has loaded; null when no track is loading. */
