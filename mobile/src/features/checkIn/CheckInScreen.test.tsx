@@ -1,5 +1,7 @@
 import type { MoodEntry } from "@softspoken/domain";
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { addHours } from "date-fns";
+import type { FakePhone } from "../../../test/fakePhone";
 import { renderApp } from "../../../test/renderApp";
 import { MESSAGES } from "../../messages";
 import {
@@ -61,6 +63,47 @@ describe("at launch", () => {
   });
 });
 
+describe("on returning to the foreground", () => {
+  async function resumeAfter(phone: FakePhone, hours: number): Promise<void> {
+    await act(async () => phone.setForeground(false));
+    jest.setSystemTime(addHours(new Date(), hours));
+    await act(async () => phone.setForeground(true));
+  }
+
+  afterEach(() => jest.setSystemTime(jest.getRealSystemTime()));
+
+  it.each([
+    [7, "/check-in"],
+    [5, "/"],
+  ])("%i hours after a check-in, shows %s", async (hours, pathname) => {
+    const { phone, app } = await launchWith([createCheckIn(createPastTimestamp(0.1))]);
+
+    await resumeAfter(phone, hours);
+
+    expect(app.getPathname()).toBe(pathname);
+  });
+
+  it.each([
+    [7, "/check-in"],
+    [5, "/"],
+  ])("%i hours after a dismissal, shows %s", async (hours, pathname) => {
+    const { phone, app } = await openCheckIn();
+    await pressButton("Not now");
+
+    await resumeAfter(phone, hours);
+
+    expect(app.getPathname()).toBe(pathname);
+  });
+
+  it("leaves a screen other than the feed uncovered", async () => {
+    const { phone, app } = await launchWith([], "/settings");
+
+    await resumeAfter(phone, 7);
+
+    expect(app.getPathname()).toBe("/settings");
+  });
+});
+
 describe("the form", () => {
   it("cannot save blank text", async () => {
     await openCheckIn();
@@ -82,9 +125,12 @@ describe("the form", () => {
   it("saves once after a double tap", async () => {
     const { phone } = await openCheckIn();
     await selectMood("Tired");
+    const saveButton = screen.getByRole("button", { name: "Save and read" });
 
-    fireEvent.press(screen.getByRole("button", { name: "Save and read" }));
-    await saveAndClose();
+    await act(async () => {
+      fireEvent.press(saveButton);
+      fireEvent.press(saveButton);
+    });
 
     expect(await readStoredEntries(phone)).toHaveLength(1);
   });
