@@ -17,7 +17,7 @@ interface EntryFormFooterProps {
   saveEntry: (() => Promise<MoodEntry>) | null;
 }
 
-/** Shows failures and questions inline, because a native modal screen covers toasts. */
+/** Shows failures and questions inline, where they stay in view until the reader acts. */
 export function EntryFormFooter({ form, saveLabel, saveEntry }: EntryFormFooterProps): ReactNode {
   const { discardPrompt } = form;
   useAnnouncement(discardPrompt && DISCARD_QUESTION);

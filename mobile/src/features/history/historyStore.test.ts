@@ -159,6 +159,18 @@ describe("import", () => {
     expect(await readStoredEntries(phone)).toEqual([createCheckIn()]);
   });
 
+  it("keeps an undone reflection linked to a check-in that an import brought back", async () => {
+    const { getState } = await launchWith(createReflection(), createCheckIn());
+    await getState().importHistory({
+      entries: await getState().deleteEntry(createCheckIn()),
+      reads: [],
+    });
+
+    await getState().restoreEntries(await getState().deleteEntry(createReflection()));
+
+    expect(getState().entries).toContainEqual(createReflection());
+  });
+
   it("adds an id once when the file repeats it", async () => {
     const { getState } = await launchWith(createCheckIn(), createCheckIn(createPastTimestamp(48)));
 

@@ -175,6 +175,7 @@ export async function createHistoryStore({
       enqueueChange(async () => {
         const entries = findNewRecords(history.entries, await entryLog.readAllRecords());
         const reads = findNewRecords(history.reads, await readLog.readAllRecords());
+        for (const { id } of entries) deletedEntryIds.delete(id);
         await entryLog.putRecords(entries);
         await readLog.putRecords(reads);
         return { entries, reads };

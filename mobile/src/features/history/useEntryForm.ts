@@ -1,10 +1,9 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from "@react-navigation/native";
 import { isSupportNeeded, type MoodEntry } from "@softspoken/domain";
 import { router } from "expo-router";
 import { useEffect, useRef, useState } from "react";
-import { Keyboard } from "react-native";
 import { goBack } from "../../navigation";
 import { playHaptic } from "../../services/haptics";
+import { useLeaveGuard, type LeavePrompt } from "../../useLeaveGuard";
 
 export interface EntryForm {
   isSaving: boolean;
@@ -12,22 +11,16 @@ export interface EntryForm {
   /** Runs `saveEntry` and closes the screen, offering support when the entry calls for it. */
   submit: (saveEntry: () => Promise<MoodEntry>) => void;
   /** Set while the reader is being asked whether to discard their text. */
-  discardPrompt: { confirm: () => void; cancel: () => void } | null;
+  discardPrompt: LeavePrompt | null;
 }
 
 /** The saving and closing of a screen that writes one entry. */
 export function useEntryForm({ hasUnsavedText }: { hasUnsavedText: boolean }): EntryForm {
-  const navigation = useNavigation();
   const [status, setStatus] = useState<"editing" | "saving" | "failed">("editing");
   const [savedEntry, setSavedEntry] = useState<MoodEntry | null>(null);
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   /** A second tap can arrive before `status` has disabled the button. */
   const isSubmitted = useRef(false);
-
-  usePreventRemove(hasUnsavedText && savedEntry === null, ({ data }) => {
-    Keyboard.dismiss();
-    setBlockedAction(data.action);
-  });
+  const discardPrompt = useLeaveGuard(hasUnsavedText && savedEntry === null);
 
   // Closing in an effect lets the guard above lift first, and does nothing if the reader has left.
   useEffect(() => {
@@ -54,9 +47,6 @@ export function useEntryForm({ hasUnsavedText }: { hasUnsavedText: boolean }): E
     isSaving: status === "saving",
     hasSaveFailed: status === "failed",
     submit: (saveEntry) => void submit(saveEntry),
-    discardPrompt: blockedAction && {
-      confirm: () => navigation.dispatch(blockedAction),
-      cancel: () => setBlockedAction(null),
-    },
+    discardPrompt,
   };
 }

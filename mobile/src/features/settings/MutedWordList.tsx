@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Chip } from "../../components/ui/Chip";
+import { DoubleTapGuard } from "../../components/ui/DoubleTapGuard";
 import { EmptyState } from "../../components/ui/EmptyState";
 import { Icon } from "../../components/ui/Icon";
 import { SectionLabel } from "../../components/ui/ListGroup";
@@ -36,6 +37,8 @@ export function MutedWordList({ words, onRemove }: MutedWordListProps): ReactNod
             <Chip label={word} trailing={<Icon name="close" size={16} color="textMuted" />} />
           </Touchable>
         ))}
+        {/* A removal moves the next word under the finger. */}
+        <DoubleTapGuard key={words.length} />
       </View>
     </>
   );

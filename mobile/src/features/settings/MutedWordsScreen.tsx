@@ -1,29 +1,23 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from "@react-navigation/native";
 import { parseMutedWords } from "@softspoken/domain";
 import { useState, type ReactNode } from "react";
-import { Keyboard, View } from "react-native";
+import { View } from "react-native";
 import { Button } from "../../components/ui/Button";
 import { ModalSheet } from "../../components/ui/ModalSheet";
 import { TextField } from "../../components/ui/TextField";
 import { showToast } from "../../components/ui/Toast";
+import { useLeaveGuard, type LeavePrompt } from "../../useLeaveGuard";
 import { MutedWordList } from "./MutedWordList";
 import { PreferenceEditor } from "./PreferenceEditor";
 import { SheetHeading } from "./SheetHeading";
 import { useSaveSettings, useSetting } from "./useSettings";
 
 export function MutedWordsScreen(): ReactNode {
-  const navigation = useNavigation();
   const mutedWords = useSetting("mutedWords");
   const saveSettings = useSaveSettings();
   const [input, setInput] = useState("");
   const [error, setError] = useState<string | null>(null);
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const newWords = parseMutedWords(input).filter((word) => !mutedWords.includes(word));
-
-  usePreventRemove(newWords.length > 0, ({ data }) => {
-    Keyboard.dismiss();
-    setBlockedAction(data.action);
-  });
+  const leavePrompt = useLeaveGuard(newWords.length > 0);
 
   function saveWords(words: string[]): Promise<boolean> {
     return saveSettings((current) => ({
@@ -49,9 +43,9 @@ export function MutedWordsScreen(): ReactNode {
       showToast(`Unmuted “${word}”.`, { label: "Undo", onPress: () => void saveWords([word]) });
   }
 
-  async function leaveScreen(action: NavigationAction, shouldSave: boolean): Promise<void> {
-    setBlockedAction(null);
-    if (!shouldSave || (await saveWords(newWords))) navigation.dispatch(action);
+  async function leaveScreen(prompt: LeavePrompt, shouldSave: boolean): Promise<void> {
+    prompt.cancel();
+    if (!shouldSave || (await saveWords(newWords))) prompt.confirm();
   }
 
   return (
@@ -76,23 +70,23 @@ export function MutedWordsScreen(): ReactNode {
             onSubmitEditing={() => void submitInput()}
           />
         </View>
-        <Button label="Mute" onPress={() => void submitInput()} />
+        <Button label="Mute" isDisabled={input === ""} onPress={() => void submitInput()} />
       </View>
       <MutedWordList words={mutedWords} onRemove={(word) => void removeWord(word)} />
-      {blockedAction && (
+      {leavePrompt && (
         <ModalSheet
           label="Unsaved words"
-          onClose={() => setBlockedAction(null)}
+          onClose={leavePrompt.cancel}
           footer={
             <>
               <Button
                 label="Mute and go back"
-                onPress={() => void leaveScreen(blockedAction, true)}
+                onPress={() => void leaveScreen(leavePrompt, true)}
               />
               <Button
                 variant="quiet"
                 label="Discard"
-                onPress={() => void leaveScreen(blockedAction, false)}
+                onPress={() => void leaveScreen(leavePrompt, false)}
               />
             </>
           }

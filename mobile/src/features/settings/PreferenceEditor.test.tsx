@@ -1,9 +1,10 @@
 import { settingsSchema, type Settings } from "@softspoken/domain";
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { createSignedInPhone, TEST_ACCOUNT, type FakePhone } from "../../../test/fakePhone";
 import { renderApp } from "../../../test/renderApp";
 import { MESSAGES } from "../../messages";
 import { createReaderStorage } from "../../storage/readerStorage";
+import { pressButton } from "../history/test/screenSteps";
 
 async function openEditor(rowName: RegExp, settings: Partial<Settings> = {}): Promise<FakePhone> {
   const phone = await createSignedInPhone(settings);
@@ -19,10 +20,6 @@ async function expectStoredSettings(phone: FakePhone, expected: Partial<Settings
       expected,
     ),
   );
-}
-
-function pressButton(name: string): void {
-  fireEvent.press(screen.getByRole("button", { name }));
 }
 
 describe("Interests", () => {
@@ -69,7 +66,7 @@ describe("Region", () => {
   it("removes the region", async () => {
     const phone = await openEditor(/^Region/, { regionCode: "GB-LDS" });
 
-    pressButton("Remove region");
+    await pressButton("Remove region");
 
     await expectStoredSettings(phone, { regionCode: null });
   });
@@ -84,7 +81,7 @@ describe("Muted words", () => {
     const phone = await openEditor(/^Muted words/, { mutedWords: ["storm"] });
 
     typeWords(" Rail strike, STORM, war,");
-    pressButton("Mute");
+    await pressButton("Mute");
 
     await expectStoredSettings(phone, { mutedWords: ["rail strike", "war", "storm"] });
   });
@@ -96,15 +93,24 @@ describe("Muted words", () => {
     await openEditor(/^Muted words/, { mutedWords: ["storm"] });
 
     typeWords(input);
-    await act(async () => pressButton("Mute"));
+    await pressButton("Mute");
 
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  it("disables Mute once the typed word is saved", async () => {
+    await openEditor(/^Muted words/);
+
+    typeWords("war");
+    await pressButton("Mute");
+
+    expect(await screen.findByRole("button", { name: "Mute", disabled: true })).toBeOnTheScreen();
   });
 
   it("removes a word", async () => {
     const phone = await openEditor(/^Muted words/, { mutedWords: ["storm", "war"] });
 
-    pressButton("Unmute storm");
+    await pressButton("Unmute storm");
 
     await expectStoredSettings(phone, { mutedWords: ["war"] });
   });
@@ -114,7 +120,7 @@ describe("Muted words", () => {
     phone.storage.isWriteFailing = () => true;
 
     typeWords("war");
-    pressButton("Mute");
+    await pressButton("Mute");
 
     await screen.findByText(MESSAGES.saveFailed);
     expect(screen.getByDisplayValue("war")).toBeOnTheScreen();
@@ -127,8 +133,8 @@ describe("Muted words", () => {
     await openEditor(/^Muted words/);
 
     typeWords("war");
-    pressButton("Back");
-    pressButton(choice);
+    await pressButton("Back");
+    await pressButton(choice);
 
     expect(await screen.findByRole("button", { name: expectedRowName })).toBeOnTheScreen();
   });

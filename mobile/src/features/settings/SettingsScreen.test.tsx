@@ -3,11 +3,7 @@ import { createSignedInPhone, TEST_ACCOUNT, type FakePhone } from "../../../test
 import { createDeferred, createEntitlement } from "../../../test/fixtures";
 import { renderApp } from "../../../test/renderApp";
 import { ApiError } from "../../services/ApiError";
-
-async function pressButton(name: string): Promise<void> {
-  const button = await screen.findByRole("button", { name, disabled: false });
-  await act(async () => fireEvent.press(button));
-}
+import { pressButton } from "../history/test/screenSteps";
 
 function hasReaderData(phone: FakePhone): boolean {
   return [...phone.storage.items.keys()].some((key) => key.includes(TEST_ACCOUNT.uid));
@@ -76,6 +72,14 @@ it("turns background audio on", async () => {
   fireEvent.press(await screen.findByRole("switch", { name: "Background audio" }));
 
   expect(await screen.findByRole("switch", { checked: true })).toBeOnTheScreen();
+});
+
+it("links to the support sheet", async () => {
+  await renderApp(await createSignedInPhone(), "/settings");
+
+  await pressButton("Someone to talk to");
+
+  expect(await screen.findByRole("button", { name: "Call 116 123" })).toBeOnTheScreen();
 });
 
 it("keeps the reader's data on sign-out", async () => {

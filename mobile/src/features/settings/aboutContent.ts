@@ -77,12 +77,12 @@ export const ATTRIBUTIONS: Attribution[] = [
   { name: "GeoNames", credit: "Place coordinates. CC BY 4.0", url: "https://www.geonames.org/" },
   {
     name: "Newsreader",
-    credit: "Typeface by Production Type. SIL Open Font License",
+    credit: "Typeface © 2020 The Newsreader Project Authors. SIL Open Font License 1.1",
     url: "https://github.com/productiontype/Newsreader",
   },
   {
     name: "Figtree",
-    credit: "Typeface by Erik Kennedy. SIL Open Font License",
+    credit: "Typeface © 2022 The Figtree Project Authors. SIL Open Font License 1.1",
     url: "https://github.com/erikdkennedy/figtree",
   },
   { name: "Ionicons", credit: "Icons by Ionic. MIT License", url: "https://ionic.io/ionicons" },
