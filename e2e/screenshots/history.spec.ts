@@ -53,8 +53,10 @@ test("reflection, editing and deletion", async ({ page }) => {
   await getTab(page, "Feed").click();
   await openStory(page);
   await getButton(page, "Reflect").click();
-  await getMoodTile(page, "Neutral").click();
   await getNoteField(page).fill("Easier to read than I expected.");
+  await expect(getText(page, "Choose a mood above to save your note.")).toBeVisible();
+  await captureState(page, "reflection-no-mood");
+  await getMoodTile(page, "Neutral").click();
   await captureMainScreen(page, "reflection");
   await getButton(page, "Close").click({ position: { x: 20, y: 10 } });
   await captureState(page, "reflection-discard");

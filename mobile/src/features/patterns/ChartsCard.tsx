@@ -19,14 +19,14 @@ export function ChartsCard({ summary }: { summary: PeriodSummary }): ReactNode {
   const isAveraged = days.some(({ presets }) => presets.length > (isDetailed ? 2 : 1));
 
   return (
-    <Card className="gap-3 p-4">
+    <Card className="gap-4 p-4">
       <View
         accessible
         role="img"
         aria-label={describeMoodChart(days)}
         // A hidden tab measures 0, which must not collapse the charts.
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
-        className="gap-1 overflow-hidden"
+        className="gap-1.5 overflow-hidden"
       >
         <ChartHeading title="Your mood" detail={isAveraged ? "Average and range" : null} />
         <MoodChart days={days} width={width} isDetailed={isDetailed} />
@@ -70,6 +70,7 @@ function MoodLegend({ days, isDetailed }: { days: DaySummary[]; isDetailed: bool
     ? []
     : MOOD_PRESETS.filter((preset) => days.some((day) => day.presets.includes(preset)));
   const hasCustomMoods = days.some((day) => day.customMoodCount > 0);
+  if (presets.length === 0 && !hasCustomMoods) return null;
 
   return (
     <View className="flex-row flex-wrap gap-x-3 gap-y-1">

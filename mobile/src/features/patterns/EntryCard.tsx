@@ -1,4 +1,4 @@
-import { getEntryText, isSupportNeeded, MOOD_NAMES, type MoodEntry } from "@softspoken/domain";
+import { getEntryText, isSupportNeeded, type MoodEntry } from "@softspoken/domain";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { MoodGlyph } from "../../components/brand/MoodGlyph";
@@ -8,7 +8,9 @@ import { Touchable } from "../../components/ui/Touchable";
 import { getMoodAccent } from "../../theme/colors";
 import { useColors } from "../../theme/Theme";
 import { useFormatTime } from "../../useFormatTime";
-import { CUSTOM_MOOD_NAME, describeEntryTime } from "./descriptions";
+import { describeEntryMood, describeEntryTime } from "./descriptions";
+
+const HIDDEN_TEXT_NOTICE = "Saved, and kept out of view";
 
 interface EntryCardProps {
   entry: MoodEntry;
@@ -21,18 +23,17 @@ export function EntryCard({ entry, today, onPress }: EntryCardProps): ReactNode 
   const time = describeEntryTime(entry, today, useFormatTime());
   // Words about self-harm are shown only in the editor, which the reader chooses to open.
   const isTextHidden = isSupportNeeded(entry);
-  const text = isTextHidden ? "" : getEntryText(entry);
-
-  const moodName = entry.preset ? MOOD_NAMES[entry.preset] : text || CUSTOM_MOOD_NAME;
   const isCheckIn = entry.source === "checkin";
-  const title = isCheckIn && entry.intensity ? `${moodName} · ${entry.intensity}` : moodName;
-  const note = isCheckIn ? "" : text;
+  const title = describeEntryMood(entry);
+  const note = isCheckIn || isTextHidden ? "" : getEntryText(entry);
   const caption = isCheckIn ? "Check-in" : `After: ${entry.headline}`;
 
   return (
     <Touchable
       testID="history-entry"
-      label={[title, note, caption, time].filter(Boolean).join(". ")}
+      label={[title, isTextHidden ? HIDDEN_TEXT_NOTICE : note, caption, time]
+        .filter(Boolean)
+        .join(". ")}
       accessibilityHint="Edit or delete"
       onPress={() => onPress(entry)}
       className="flex-row items-start gap-3 rounded-card border border-border bg-surface p-4"
@@ -60,7 +61,7 @@ export function EntryCard({ entry, today, onPress }: EntryCardProps): ReactNode 
         {note !== "" && <Text variant="quote">{note}</Text>}
         {isTextHidden && (
           <Text variant="small" color="textMuted">
-            Saved, and kept out of view.
+            {HIDDEN_TEXT_NOTICE}
           </Text>
         )}
         <Text variant="caption" color="textMuted" numberOfLines={2}>

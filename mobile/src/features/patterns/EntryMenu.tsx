@@ -4,6 +4,7 @@ import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
 import { Button } from "../../components/ui/Button";
+import { DoubleTapGuard } from "../../components/ui/DoubleTapGuard";
 import { ListGroup } from "../../components/ui/ListGroup";
 import { ListRow } from "../../components/ui/ListRow";
 import { ModalSheet } from "../../components/ui/ModalSheet";
@@ -14,7 +15,7 @@ import { formatCount } from "../../formatCount";
 import { useSession } from "../../session/SessionContext";
 import { useFormatTime } from "../../useFormatTime";
 import type { HistoryStore } from "../history/historyStore";
-import { describeEntryTime } from "./descriptions";
+import { describeEntryMood, describeEntryTime } from "./descriptions";
 
 const ENTRY_NAMES = { checkin: "Check-in", reflection: "Reflection" };
 
@@ -60,7 +61,7 @@ export function EntryMenu({ entry, today, onClose }: EntryMenuProps): ReactNode 
   const [isConfirming, setIsConfirming] = useState(false);
   const reflections = reflectionCount === 1 ? "reflection" : `${reflectionCount} reflections`;
   const warning = `The ${reflections} you made after it will be deleted too.`;
-  const title = isConfirming ? "Delete this check-in?" : ENTRY_NAMES[entry.source];
+  const title = isConfirming ? "Delete this check-in?" : describeEntryMood(entry);
   useAnnouncement(isConfirming ? `${title} ${warning}` : null);
 
   function openRoute(path: string): void {
@@ -76,10 +77,12 @@ export function EntryMenu({ entry, today, onClose }: EntryMenuProps): ReactNode 
   return (
     <ModalSheet label={title} onClose={onClose}>
       <View className="gap-1.5 pb-5">
-        <Text role="heading" variant="headline">
+        <Text role="heading" variant="headline" numberOfLines={2}>
           {title}
         </Text>
-        <Text color="textMuted">{isConfirming ? warning : time}</Text>
+        <Text color="textMuted">
+          {isConfirming ? warning : `${ENTRY_NAMES[entry.source]} · ${time}`}
+        </Text>
       </View>
       {isConfirming ? (
         <View className="gap-2">
@@ -89,6 +92,7 @@ export function EntryMenu({ entry, today, onClose }: EntryMenuProps): ReactNode 
             onPress={deleteEntry}
           />
           <Button label="Keep them" variant="quiet" onPress={onClose} />
+          <DoubleTapGuard />
         </View>
       ) : (
         <ListGroup>

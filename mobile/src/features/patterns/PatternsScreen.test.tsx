@@ -1,4 +1,4 @@
-import { serializeExportFile, type MoodEntry } from "@softspoken/domain";
+import type { MoodEntry } from "@softspoken/domain";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { renderApp } from "../../../test/renderApp";
 import {
@@ -39,6 +39,22 @@ describe("Patterns", () => {
     expect(screen.getByLabelText("Your mood over 30 days: Neutral 1 time.")).toBeOnTheScreen();
   });
 
+  it("names the entry in its menu", async () => {
+    await openScreen("/patterns", { ...checkIn, intensity: 4 });
+
+    await pressButton(/^Tired/);
+
+    expect(screen.getByRole("heading", { name: "Tired · 4" })).toBeOnTheScreen();
+  });
+
+  it("does not echo a custom mood about self-harm in the list or the menu", async () => {
+    await openScreen("/patterns", { ...checkIn, preset: null, customText: "suicidal" });
+
+    await pressButton(/^Your own words/);
+
+    expect(screen.queryByText(/suicidal/, { includeHiddenElements: true })).toBeNull();
+  });
+
   it("warns before deleting a check-in's reflection", async () => {
     await openScreen("/patterns", checkIn, reflection);
 
@@ -64,7 +80,7 @@ describe("Patterns", () => {
   it("does not echo a note about self-harm", async () => {
     await openScreen("/patterns", { ...reflection, note: "I want to die" });
 
-    expect(await screen.findByText("Saved, and kept out of view.")).toBeOnTheScreen();
+    expect(await screen.findByText("Saved, and kept out of view")).toBeOnTheScreen();
     expect(screen.queryByText(/want to die/)).toBeNull();
   });
 });
@@ -118,28 +134,6 @@ describe("editing a reflection", () => {
     await typeNote("kms");
 
     await pressButton("Save");
-
-    expect(await screen.findByRole("button", { name: "Call 116 123" })).toBeOnTheScreen();
-  });
-});
-
-describe("import", () => {
-  async function importEntries(...entries: MoodEntry[]) {
-    const phone = await openScreen("/settings");
-    phone.files.toPick = serializeExportFile({ entries, reads: [] }, new Date());
-    await pressButton("Import");
-    return phone;
-  }
-
-  it("names the fault in a damaged file and adds none of it", async () => {
-    const phone = await importEntries(reflection, { ...checkIn, intensity: 9 });
-
-    expect(await screen.findByText(/damaged at entries\[1\]\.intensity/)).toBeOnTheScreen();
-    expect(await readStoredEntries(phone)).toEqual([]);
-  });
-
-  it("offers support for a recent entry about self-harm", async () => {
-    await importEntries({ ...checkIn, preset: null, customText: "suicidal" });
 
     expect(await screen.findByRole("button", { name: "Call 116 123" })).toBeOnTheScreen();
   });

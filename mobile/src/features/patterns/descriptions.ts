@@ -1,5 +1,7 @@
 import {
+  getEntryText,
   getLocalDateTime,
+  isSupportNeeded,
   MAX_LOW_INTENSITY,
   MIN_HIGH_INTENSITY,
   MOOD_NAMES,
@@ -27,6 +29,13 @@ function describeStories(group: Finding["group"]): string {
 /** States what followed a story, never what the story caused. */
 export function describeFinding({ group, change, count, sampleSize }: Finding): string {
   return `You felt ${CHANGE_WORDS[change]} after ${count} of ${sampleSize} ${describeStories(group)}.`;
+}
+
+/** Returns text such as "Anxious · 4". A custom mood about self-harm is not echoed. */
+export function describeEntryMood(entry: MoodEntry): string {
+  const customName = isSupportNeeded(entry) ? CUSTOM_MOOD_NAME : getEntryText(entry);
+  const name = entry.preset ? MOOD_NAMES[entry.preset] : customName;
+  return entry.source === "checkin" && entry.intensity ? `${name} · ${entry.intensity}` : name;
 }
 
 /** Uses the clock time at which the entry was made, wherever the phone is now. */

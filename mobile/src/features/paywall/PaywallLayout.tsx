@@ -5,6 +5,7 @@ import { Landscape } from "../../components/brand/Landscape";
 import { Banner } from "../../components/ui/Banner";
 import { IconButton } from "../../components/ui/IconButton";
 import { Text } from "../../components/ui/Text";
+import { useOverflowDivider } from "../../components/ui/useOverflowDivider";
 import { goBack } from "../../navigation";
 import type { TransactionOutcome } from "./entitlementStore";
 import { OUTCOME_BANNERS } from "./paywallWording";
@@ -28,6 +29,7 @@ export function PaywallLayout({
   children,
 }: PaywallLayoutProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const { dividerClass, scrollProps } = useOverflowDivider();
   const scrollViewRef = useRef<ScrollView>(null);
 
   // On a small phone the reader has scrolled past the outcome's position to reach the plans.
@@ -48,7 +50,12 @@ export function PaywallLayout({
         <IconButton label="Close" icon="close" onPress={goBack} />
         {headerAction}
       </View>
-      <ScrollView ref={scrollViewRef} bounces={false} contentContainerClassName="pb-4">
+      <ScrollView
+        ref={scrollViewRef}
+        bounces={false}
+        contentContainerClassName="pb-4"
+        {...scrollProps}
+      >
         <View className="gap-1 px-gutter pb-16 pt-3">
           <Landscape accent="accentAmber" sun={{ size: 88, top: 30, right: 20 }} />
           <Text variant="overline" color="accentAmber">
@@ -69,7 +76,7 @@ export function PaywallLayout({
           {children}
         </View>
       </ScrollView>
-      <View className="gap-2 px-gutter pb-4 pt-2">{footer}</View>
+      <View className={`gap-2 px-gutter pb-4 pt-2 ${dividerClass}`}>{footer}</View>
     </View>
   );
 }

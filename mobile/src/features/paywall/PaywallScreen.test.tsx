@@ -5,6 +5,7 @@ import { createDeferred, createEntitlement } from "../../../test/fixtures";
 import { renderApp } from "../../../test/renderApp";
 import { createServerBilling } from "../../services/serverBilling";
 import type { Billing, Plan, PurchaseResult } from "../../services/types";
+import { pressButton } from "../history/test/screenSteps";
 
 const PLANS: Plan[] = [
   { id: "yearly", price: "£30.00", pricePerMonth: "£2.50" },
@@ -22,11 +23,6 @@ async function createPhoneWithBilling(billing: Partial<Billing> = {}): Promise<F
     ...billing,
   });
   return phone;
-}
-
-async function pressButton(name: string): Promise<void> {
-  const button = await screen.findByRole("button", { name });
-  await act(async () => fireEvent.press(button));
 }
 
 it.each([
@@ -71,13 +67,13 @@ it("reloads the plans after a failure", async () => {
   expect(await screen.findByText("£30.00")).toBeOnTheScreen();
 });
 
-it("shows a premium reader the renewal date", async () => {
+it("shows a premium reader the end of the paid period", async () => {
   await renderApp(
     await createPhoneWithBilling({ getEntitlement: async () => PREMIUM }),
     "/paywall",
   );
 
-  expect(await screen.findByText(/Renews on 4 March 2099/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Paid until 4 March 2099/)).toBeOnTheScreen();
 });
 
 describe("without a store", () => {

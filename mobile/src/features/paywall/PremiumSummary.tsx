@@ -35,7 +35,7 @@ export function PremiumSummary({ outcome }: { outcome: TransactionOutcome | null
             <Text variant="bodyMedium">Premium plan</Text>
             <Text variant="small" color="textMuted">
               {expiresAt
-                ? `Renews on ${format(expiresAt, "d MMMM yyyy")}`
+                ? `Paid until ${format(expiresAt, "d MMMM yyyy")}`
                 : "No end date, and nothing to renew"}
             </Text>
           </View>

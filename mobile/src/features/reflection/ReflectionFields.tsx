@@ -1,6 +1,7 @@
 import { NOTE_MAX_LENGTH, type ReflectionDraft } from "@softspoken/domain";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { Text } from "../../components/ui/Text";
 import { TextField } from "../../components/ui/TextField";
 import { MoodPicker } from "../checkIn/MoodPicker";
 
@@ -25,6 +26,11 @@ export function ReflectionFields({ draft, onChange }: ReflectionFieldsProps): Re
         value={draft.text}
         onChangeText={(text) => onChange({ ...draft, text })}
       />
+      {draft.preset === null && draft.text !== "" && (
+        <Text variant="caption" color="textMuted" className="px-1">
+          Choose a mood above to save your note.
+        </Text>
+      )}
     </View>
   );
 }

@@ -3,8 +3,9 @@ import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { useSession } from "../../session/SessionContext";
 import { useArticle } from "../feed/useArticle";
+import { useCurrentTime } from "../feed/useCurrentTime";
 import { EntrySheet, NotFoundSheet } from "../history/EntrySheet";
-import { useCardRewrite } from "../rewrite/useCardRewrite";
+import { useStoryVersion } from "../rewrite/useStoryVersion";
 import { ReflectionFields } from "./ReflectionFields";
 
 export function ReflectionSheet(): ReactNode {
@@ -21,8 +22,9 @@ export function ReflectionSheet(): ReactNode {
 
 function ReflectionForm({ article }: { article: Article }): ReactNode {
   const { history } = useSession();
+  const { version } = useStoryVersion(article, useCurrentTime());
   // The headline as the reader saw it, so that a softened one does not return in its original form.
-  const { title } = useCardRewrite(article);
+  const { title } = version.status === "rewritten" ? version.rewrite : article;
   const [draft, setDraft] = useState<ReflectionDraft>({ preset: null, text: "" });
   const answer = parseReflectionDraft(draft);
   return (

@@ -32,7 +32,11 @@ export function SupportSheet(): ReactNode {
   }
 
   return (
-    <Sheet label="Support" onClose={goBack}>
+    <Sheet
+      label="Support"
+      onClose={goBack}
+      footer={<Button label="Not right now" variant="quiet" onPress={goBack} />}
+    >
       <View className="gap-3">
         <IconBadge icon="heart-outline" accent="accentTeal" size={48} />
         <Text role="heading" variant="headline">
@@ -82,7 +86,6 @@ export function SupportSheet(): ReactNode {
             Nobody reads your entries, and nobody has been contacted.
           </Text>
         </View>
-        <Button label="Not right now" variant="quiet" onPress={goBack} />
       </View>
     </Sheet>
   );
