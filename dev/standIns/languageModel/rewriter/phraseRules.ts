@@ -8,6 +8,7 @@ import {
   VERB_FORMS,
   type VerbForm,
 } from "./grammar";
+import synonymData from "./vocabulary/synonyms.json";
 import { expandWordClasses, selectReplacements, type Vocabulary } from "./vocabularyLookup";
 
 export interface PhraseRule {
@@ -17,6 +18,7 @@ export interface PhraseRule {
   verbs: string[];
 }
 
+const SYNONYMS = new Map(Object.entries(synonymData));
 const VERB_TOKEN = /~([a-z]+)/g;
 const AUXILIARY_AT_END =
   /\b(?:ha(?:s|ve|d|ving)|is|are|was|were|be|been|being) (?:\w+ly |also |since |already |not |now |later |then |just |all )?$/;
@@ -58,6 +60,15 @@ function isPartOfName(phrase: string, precedingText: string, followingText: stri
   return startsLongerName || !isSentenceStart(precedingText);
 }
 
+/** Returns a synonym of `replacement` when `text` already has that word or its stem. */
+function avoidRepetition(replacement: string, text: string): string {
+  const synonym = SYNONYMS.get(replacement);
+  if (!synonym) return replacement;
+  return new RegExp(`\\b${replacement.replace(/ion$/, "")}`, "i").test(text)
+    ? synonym
+    : replacement;
+}
+
 function replaceMatch(text: string, match: RegExpExecArray, rule: PhraseRule): string {
   const [phrase] = match;
   const precedingText = text.slice(0, match.index);
@@ -67,7 +78,7 @@ function replaceMatch(text: string, match: RegExpExecArray, rule: PhraseRule): s
   if (!isTitleCaseVerb && isPartOfName(phrase, precedingText, followingText)) return text;
 
   const form = detectVerbForm(rule.verbs, phrase, precedingText);
-  const replacement = rule.replacement
+  const replacement = avoidRepetition(rule.replacement, text)
     .replace(VERB_TOKEN, (_token, verb: string) => inflectVerb(verb, form))
     .replace(/\$(\d)/g, (_token, groupIndex: string) => match[Number(groupIndex)] ?? "")
     .replace(/(?<= )[a-z]{4,}/g, (word) => (isTitleCaseVerb ? capitalizeText(word) : word))

@@ -31,9 +31,18 @@ test("paragraph breaks are kept", () => {
   );
 });
 
+test("a replacement is not repeated within a passage", () => {
+  expect(rewritePassage("A monster storm slammed the town. Ferocious winds followed.")).toBe(
+    "A powerful storm reached the town. Strong winds followed.",
+  );
+});
+
 describe("headlines", () => {
   test.each([
     ["BREAKING: Monster storm slams into Redby!", "Strong storm reaches Redby"],
+    ["Storm slams Redby", "Storm reaches Redby"],
+    ["Soaring energy costs spark inquiry", "Rising energy costs lead to inquiry"],
+    ["Redby plans a crackdown on litter", "Redby plans a campaign against litter"],
     ["Horror as bridge collapses in Redby", "Bridge collapses in Redby"],
     ["Fury as Redby closes its pool", "Objections as Redby closes its pool"],
     ["Shares Plummet After Massive Attack Tour Ends", "Shares Fall After Massive Attack Tour Ends"],
@@ -69,6 +78,11 @@ describe("sentence structure", () => {
     );
   });
 
+  test("no split leaves a sentence that begins with a numeral", () => {
+    const text = "The road has reopened, and 85 buses are running again.";
+    expect(rewritePassage(text, "Tired")).toBe(text);
+  });
+
   test("Focused drops the conjunction", () => {
     expect(rewritePassage(sentence, "Focused")).toBe(
       "The road has reopened; the buses are running again.",
@@ -99,6 +113,7 @@ describe("text that no mood changes", () => {
     ["an acronym", "The WHO met NATO."],
     ["a URL", "See https://example.com/prices/skyrocket today."],
     ["a literal verb", "He slammed the door."],
+    ["a literal verb after weather", "The wind slammed the door."],
     ["a literal fall", "The plane plummeted into the sea."],
     ["a predicative adjective", "The noise was terrifying."],
     ["hedges and negation", "He allegedly did not pay approximately £40."],

@@ -40,6 +40,8 @@ function relinkClauses(sentence: string, preset: MoodPreset): string {
     const firstClause = sentence.slice(0, linkIndex);
     const secondClause = sentence.slice(linkIndex + link.length + 1);
     if (!areIndependentClauses(firstClause, secondClause)) continue;
+    // News style does not begin a sentence with a numeral.
+    if (replacement === "." && /^\d/.test(secondClause)) continue;
     const continuation = replacement === "." ? capitalizeText(secondClause) : secondClause;
     return `${firstClause}${replacement} ${continuation}`;
   }
