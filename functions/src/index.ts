@@ -1,6 +1,7 @@
 import { initializeApp } from "firebase-admin/app";
 import { createAdapters, readOptionOverrides } from "./createAdapters";
 import { createFunctions } from "./createFunctions";
+import { FUNCTION_SECRETS } from "./functionSecrets";
 
 initializeApp();
 
@@ -16,12 +17,5 @@ export const {
   getWeather,
 } = createFunctions(createAdapters(process.env), {
   ...readOptionOverrides(process.env),
-  secrets: {
-    requestCode: ["SERVER_SECRET", "SMTP_URL"],
-    verifyCode: ["SERVER_SECRET"],
-    deleteAccount: ["SERVER_SECRET"],
-    rewrite: ["SERVER_SECRET", "LANGUAGE_MODEL_API_KEY"],
-    narrate: ["SERVER_SECRET", "SPEECH_API_KEY"],
-    getWeather: ["WEATHER_API_KEY"],
-  },
+  secrets: FUNCTION_SECRETS,
 });

@@ -6,6 +6,7 @@ import type { Options } from "../src/options";
 import {
   createTestContext,
   exchangeCustomToken,
+  FIXED_CLOCK,
   startTestServer,
   type TestReader,
 } from "./testServer";
@@ -18,7 +19,7 @@ export type SignInFixture = Awaited<ReturnType<typeof startSignInFixture>>;
 
 /** Serves the functions with a manual clock and a recording mailer until the test finishes. */
 export async function startSignInFixture(auth: Partial<Options["auth"]> = {}) {
-  let nowMs = Date.now();
+  let nowMs = FIXED_CLOCK.getCurrentTime().getTime();
   const sendEmail = vi.fn<(message: EmailMessage) => Promise<void>>().mockResolvedValue();
   const context = createTestContext(
     { getCurrentTime: () => new Date(nowMs), getMailer: async () => ({ sendEmail }) },

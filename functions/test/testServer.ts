@@ -5,18 +5,22 @@ import { getAuth } from "firebase-admin/auth";
 import { getFirestore } from "firebase-admin/firestore";
 import type { Request } from "firebase-functions/https";
 import { randomUUID } from "node:crypto";
-import { once } from "node:events";
-import type { AddressInfo } from "node:net";
+import { listenOnLoopback } from "../../dev/standIns/listenOnLoopback";
 import type { Adapters } from "../src/adapters";
 import type { ServerContext } from "../src/context";
 import { createRequestHandlers, type FunctionName } from "../src/createRequestHandlers";
+import { FUNCTION_SECRETS } from "../src/functionSecrets";
 import { resolveOptions, type OptionOverrides } from "../src/options";
+import { restrictSecrets } from "./restrictSecrets";
 
 for (const name of ["FIREBASE_AUTH_EMULATOR_HOST", "FIRESTORE_EMULATOR_HOST"]) {
   if (!process.env[name]) throw new Error(`${name} is not set. Run "npm run test:emulator".`);
 }
 
 const auth = getAuth(initializeApp({ projectId: "demo-softspoken" }, randomUUID()));
+
+/** A clock that stands still, so that no quota day or lease ends during a test. */
+export const FIXED_CLOCK = { getCurrentTime: (): Date => new Date("2027-01-11T12:00:00Z") };
 
 function createMissingAdapter(name: string): () => Promise<never> {
   return () => Promise.reject(new Error(`${name} was not passed to createTestContext`));
@@ -76,23 +80,21 @@ export interface TestServer {
 
 /** Mounts the production handlers on a loopback port. Two servers may share one context. */
 export async function startTestServer(context: ServerContext): Promise<TestServer> {
-  const app = express();
-  app.use(
+  const router = express.Router().use(
     express.json({
       limit: "32mb",
       verify: (request, _response, rawBody) => Object.assign(request, { rawBody }),
     }),
   );
-  for (const [name, handleRequest] of Object.entries(createRequestHandlers(context))) {
-    app.all(`/${name}`, (request, response) => handleRequest(request as Request, response));
+  for (const name of Object.keys(FUNCTION_SECRETS) as FunctionName[]) {
+    const handleRequest = createRequestHandlers(restrictSecrets(context, name))[name];
+    router.all(`/${name}`, (request, response) => handleRequest(request as Request, response));
   }
-  const server = app.listen(0, "127.0.0.1");
-  await once(server, "listening");
-  const baseURL = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+  const server = await listenOnLoopback([router]);
   return {
     callFunction: (name, body, reader, config) =>
       axios.request({
-        baseURL,
+        baseURL: server.url,
         url: name,
         method: "POST",
         data: body,
@@ -103,10 +105,6 @@ export async function startTestServer(context: ServerContext): Promise<TestServe
           ...config?.headers,
         },
       }),
-    close: async () => {
-      server.close();
-      server.closeAllConnections();
-      await once(server, "close");
-    },
+    close: () => server.close(),
   };
 }

@@ -10,12 +10,14 @@ import { listChannels } from "./publishers";
 import { createSampleFeedCatalog } from "./sampleFeedCatalog";
 import { loadStories } from "./stories";
 
+const NOW = new Date("2027-03-10T12:00:00Z");
+
 const client = axios.create({ proxy: false, validateStatus: null });
 let server: RunningServer;
 let catalog: FeedCatalog;
 
 beforeAll(async () => {
-  server = await listenOnLoopback([createNewsStandIn().router]);
+  server = await listenOnLoopback([createNewsStandIn(() => NOW).router]);
   catalog = createSampleFeedCatalog(server.url);
 });
 
@@ -77,7 +79,7 @@ test("the production extractor recovers exactly the body of every page-only stor
     ({ publisher }) => publisher.access === "page",
   );
   for (const channel of channels) {
-    for (const { slug, paragraphs } of loadStories(channel, new Date())) {
+    for (const { slug, paragraphs } of loadStories(channel, NOW)) {
       const url = `${server.url}${channel.path}/${slug}`;
       expect(extractArticleBody(await fetchText(url), url)).toBe(paragraphs.join("\n\n"));
     }

@@ -15,7 +15,7 @@ function findChannel(publisherId: string, topic: string): Channel | undefined {
 }
 
 /** Serves the sample stories as RSS feeds and article pages, dated relative to each request. */
-export function createNewsStandIn(): { router: Router } {
+export function createNewsStandIn(getCurrentTime = (): Date => new Date()): { router: Router } {
   const router = Router();
 
   router.get("/robots.txt", (_request, response) => {
@@ -26,14 +26,16 @@ export function createNewsStandIn(): { router: Router } {
     const channel = findChannel(request.params.publisherId, request.params.topic);
     if (!channel) return next();
     const origin = `${request.protocol}://${request.host}`;
-    const stories = loadStories(channel, new Date());
+    const stories = loadStories(channel, getCurrentTime());
     response.type("application/rss+xml").send(renderFeed(stories, channel, origin));
   });
 
   router.get("/news/:publisherId/:topic/:slug", (request, response, next) => {
     const channel = findChannel(request.params.publisherId, request.params.topic);
     if (!channel) return next();
-    const story = loadStories(channel, new Date()).find(({ slug }) => slug === request.params.slug);
+    const story = loadStories(channel, getCurrentTime()).find(
+      ({ slug }) => slug === request.params.slug,
+    );
     if (!story) return next();
     response.type("html").send(renderArticlePage(story, channel));
   });

@@ -2,8 +2,8 @@ import { emailSchema } from "@softspoken/domain";
 import { randomUUID } from "node:crypto";
 import { COLLECTIONS } from "../collections";
 import type { ServerContext } from "../context";
+import { runContendedTransaction } from "../firestore/runContendedTransaction";
 import { computeHmac } from "../hashing";
-import { runContendedTransaction } from "../rateLimits/runContendedTransaction";
 
 /** Returns the id of the address's documents in `accounts` and `signInCodes`. */
 export function computeEmailId(context: ServerContext, email: string): string {

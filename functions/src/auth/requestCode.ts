@@ -1,8 +1,8 @@
 import { logger } from "firebase-functions/logger";
 import type { ServerContext } from "../context";
+import { runContendedTransaction } from "../firestore/runContendedTransaction";
 import { describeError } from "../http/describeError";
 import { HttpError } from "../http/HttpError";
-import { runContendedTransaction } from "../rateLimits/runContendedTransaction";
 import { checkRateLimits, countRequest, refundRequest } from "../rateLimits/slidingWindow";
 import { createCodeEmail } from "./codeEmail";
 import { generateCode, storeCode } from "./signInCodes";

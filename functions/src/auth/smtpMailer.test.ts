@@ -5,7 +5,7 @@ import { startMailStandIn, type MailStandIn } from "../../../dev/standIns/mail/m
 import { createCodeEmail } from "./codeEmail";
 import { createSmtpMailer } from "./smtpMailer";
 
-const FROM = "Softspoken <codes@example.com>";
+const SETTINGS = { from: "Softspoken <codes@example.com>", timeoutMs: 60_000 };
 const MESSAGE = createCodeEmail("ada@example.com", "481907");
 
 const onCode = vi.fn();
@@ -27,24 +27,24 @@ async function startTcpServer(onConnection: (socket: Socket) => void): Promise<s
 
 describe("createSmtpMailer", () => {
   it("delivers a message to its recipient", async () => {
-    await createSmtpMailer({ smtpUrl: standIn.smtpUrl, from: FROM }).sendEmail(MESSAGE);
+    await createSmtpMailer({ ...SETTINGS, smtpUrl: standIn.smtpUrl }).sendEmail(MESSAGE);
     expect(onCode).toHaveBeenCalledExactlyOnceWith("ada@example.com", "481907");
   });
 
   it.each(["ada+news@example.com", "o'brien@example.com"])("delivers to %s", async (to) => {
-    await createSmtpMailer({ smtpUrl: standIn.smtpUrl, from: FROM }).sendEmail({ ...MESSAGE, to });
+    await createSmtpMailer({ ...SETTINGS, smtpUrl: standIn.smtpUrl }).sendEmail({ ...MESSAGE, to });
     expect(onCode).toHaveBeenCalledExactlyOnceWith(to, "481907");
   });
 
   it("rejects when the server refuses the recipient", async () => {
     standIn.setBehavior({ isRejecting: true });
-    const mailer = createSmtpMailer({ smtpUrl: standIn.smtpUrl, from: FROM });
+    const mailer = createSmtpMailer({ ...SETTINGS, smtpUrl: standIn.smtpUrl });
     await expect(mailer.sendEmail(MESSAGE)).rejects.toMatchObject({ code: "EENVELOPE" });
   });
 
   it("refuses to use a password without TLS", async () => {
     const smtpUrl = standIn.smtpUrl.replace("//", "//user:password@");
-    const mailer = createSmtpMailer({ smtpUrl, from: FROM });
+    const mailer = createSmtpMailer({ ...SETTINGS, smtpUrl });
     await expect(mailer.sendEmail(MESSAGE)).rejects.toMatchObject({ code: "ETLS" });
   });
 
@@ -53,7 +53,7 @@ describe("createSmtpMailer", () => {
     ["stops replying after its greeting", "220 ready\r\n"],
   ])("times out when the server %s", async (_description, greeting) => {
     const smtpUrl = await startTcpServer((socket) => socket.resume().write(greeting));
-    const mailer = createSmtpMailer({ smtpUrl, from: FROM, timeoutMs: 100 });
+    const mailer = createSmtpMailer({ ...SETTINGS, smtpUrl, timeoutMs: 100 });
     await expect(mailer.sendEmail(MESSAGE)).rejects.toMatchObject({ code: "ETIMEDOUT" });
   });
 });

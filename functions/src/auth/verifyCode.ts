@@ -1,6 +1,6 @@
 import type { ServerContext } from "../context";
+import { runContendedTransaction } from "../firestore/runContendedTransaction";
 import { HttpError } from "../http/HttpError";
-import { runContendedTransaction } from "../rateLimits/runContendedTransaction";
 import {
   countRequest,
   refundRequest,

@@ -1,9 +1,9 @@
-import { GrpcStatus, type DocumentReference } from "firebase-admin/firestore";
+import type { DocumentReference } from "firebase-admin/firestore";
 import { randomInt } from "node:crypto";
 import { setTimeout } from "node:timers/promises";
 import { COLLECTIONS } from "../collections";
 import type { ServerContext } from "../context";
-import { getErrorCode } from "../http/describeError";
+import { writeIfUnchanged } from "../firestore/conditionalWrites";
 import { HttpError } from "../http/HttpError";
 import type { Reader } from "../http/types";
 import { parseLedger, type Ledger } from "./ledger";
@@ -11,13 +11,6 @@ import { parseLedger, type Ledger } from "./ledger";
 /** Each conflict means that another write succeeded, and the rate limit allows far fewer writes. */
 const MAX_WRITE_ATTEMPT_COUNT = 200;
 const MAX_RETRY_DELAY_MS = 100;
-
-const WRITE_CONFLICT_CODES = new Set<unknown>([
-  GrpcStatus.ABORTED,
-  GrpcStatus.ALREADY_EXISTS,
-  GrpcStatus.FAILED_PRECONDITION,
-  GrpcStatus.NOT_FOUND,
-]);
 
 export function getLedgerReference(
   context: Pick<ServerContext, "getFirestore">,
@@ -46,15 +39,8 @@ export async function updateLedger(
     const snapshot = await reference.get();
     const now = context.getCurrentTime();
     const ledger = update(parseLedger(snapshot.data(), now, reader.timeZone), now, snapshot.exists);
-    try {
-      if (snapshot.exists)
-        await reference.update({ ...ledger }, { lastUpdateTime: snapshot.updateTime });
-      else await reference.create(ledger);
-      return { ledger, isCreated: !snapshot.exists };
-    } catch (error) {
-      if (!WRITE_CONFLICT_CODES.has(getErrorCode(error))) throw error;
-      await setTimeout(randomInt(MAX_RETRY_DELAY_MS));
-    }
+    if (await writeIfUnchanged(snapshot, ledger)) return { ledger, isCreated: !snapshot.exists };
+    await setTimeout(randomInt(MAX_RETRY_DELAY_MS));
   }
   throw new HttpError("rate_limited", "entitlement has too many concurrent writes", {
     retryAfterSeconds: 60,

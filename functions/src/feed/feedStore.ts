@@ -2,8 +2,8 @@ import { addDays } from "date-fns/addDays";
 import type { DocumentSnapshot } from "firebase-admin/firestore";
 import { COLLECTIONS } from "../collections";
 import type { ServerContext } from "../context";
+import { acquireDocumentLease } from "../firestore/documentLease";
 import { cachedFeedSchema, type CachedFeed } from "./cachedFeed";
-import { writeUnlessConflict } from "./writeUnlessConflict";
 
 const RETENTION_DAYS = 30;
 
@@ -39,25 +39,18 @@ export async function readFeedDocument(
 /** Resolves to null when the document changed after it was read. */
 export async function acquireRefreshLease(
   context: ServerContext,
-  { snapshot: { ref, updateTime } }: FeedDocument,
+  { snapshot }: FeedDocument,
 ): Promise<RefreshLease | null> {
   const now = context.getCurrentTime();
-  const fields = {
+  const leaseFields = {
     leaseExpiresAtMs: now.getTime() + context.options.feed.refreshLeaseMs,
     deleteAt: addDays(now, RETENTION_DAYS),
   };
-  const result = await writeUnlessConflict(
-    updateTime ? ref.update(fields, { lastUpdateTime: updateTime }) : ref.create(fields),
-  );
-  if (!result) return null;
-
-  const endLease = async (changes: { json?: string }): Promise<void> => {
-    const precondition = { lastUpdateTime: result.writeTime };
-    await writeUnlessConflict(ref.update({ ...changes, leaseExpiresAtMs: 0 }, precondition));
-  };
+  const lease = await acquireDocumentLease(snapshot, leaseFields);
+  if (!lease) return null;
   return {
     // One string has an exact size and one index entry, unlike nested maps.
-    saveFeed: (feed) => endLease({ json: JSON.stringify(feed) }),
-    release: () => endLease({}),
+    saveFeed: (feed) => lease.updateDocument({ json: JSON.stringify(feed), leaseExpiresAtMs: 0 }),
+    release: () => lease.updateDocument({ leaseExpiresAtMs: 0 }),
   };
 }

@@ -36,10 +36,11 @@ export async function getFeed(
   const feeds = await Promise.all(pendingFeeds);
 
   const articles = selectArticles(feeds, context.options.feed);
-  if (articles.length === 0 && feeds.some((feed) => feed.hasFailed)) {
+  const isStale = feeds.some((feed) => feed.hasFailed);
+  if (isStale && articles.length === 0) {
     throw new HttpError("upstream_failed", "the feed sources failed and no stories are cached");
   }
-  return { articles, isStale: feeds.some((feed) => feed.hasFailed && feed.articles.length > 0) };
+  return { articles, isStale };
 }
 
 async function loadSectionFeed(

@@ -75,6 +75,38 @@ test("serves a recently expired cache while another instance refreshes it", asyn
   expect(publisher.getRequests("/world/a")).toHaveLength(1);
 });
 
+test("does not wait while another instance retries a section that has no stories", async () => {
+  const { publisher, context, advanceTime, requestFeed } = await createFeedFixture();
+  publisher.setFeed("/food/a", [{}]);
+  const cachedResponse = await requestFeed({ sections: ["world", "food"] });
+  advanceTime({ minutes: 1 });
+  await acquireLease(context);
+
+  expect(await requestFeed({ sections: ["world", "food"] })).toEqual(cachedResponse);
+});
+
+test("serves an old cache as stale when another instance's refresh does not end", async () => {
+  const fixture = await createFeedFixture({ refreshWaitTimeoutMs: 1 });
+  const { publisher, context, advanceTime, requestFeed } = fixture;
+  publisher.setFeed("/world/a", [{}]);
+  const { articles } = await requestFeed();
+  advanceTime({ hours: 2 });
+  await acquireLease(context);
+
+  expect(await requestFeed()).toEqual({ articles, isStale: true });
+});
+
+test("returns the other sections when one section's first refresh does not end", async () => {
+  const { publisher, context, requestFeed } = await createFeedFixture({ refreshWaitTimeoutMs: 1 });
+  publisher.setFeed("/food/a", [{}]);
+  await acquireLease(context);
+
+  expect(await requestFeed({ sections: ["world", "food"] })).toMatchObject({
+    articles: [{ section: "food" }],
+    isStale: true,
+  });
+});
+
 test("takes over the expired lease of a crashed instance", async () => {
   const { publisher, context, advanceTime, requestFeed } = await createFeedFixture();
   publisher.setFeed("/world/a", [{}]);

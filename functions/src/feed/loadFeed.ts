@@ -1,7 +1,7 @@
+import { logger } from "firebase-functions/logger";
 import { setTimeout as delay } from "node:timers/promises";
 import type { FeedSource } from "../adapters";
 import type { ServerContext } from "../context";
-import { HttpError } from "../http/HttpError";
 import type { CachedFeed } from "./cachedFeed";
 import { acquireRefreshLease, readFeedDocument, type RefreshLease } from "./feedStore";
 
@@ -10,12 +10,11 @@ export async function loadFeed(
   context: ServerContext,
   documentId: string,
   sources: FeedSource[],
-): Promise<CachedFeed> {
+): Promise<Pick<CachedFeed, "stories" | "hasFailed">> {
   const options = context.options.feed;
-  // Long enough for a crashed instance's lease to expire and for its successor to finish.
-  const waitSignal = AbortSignal.timeout(2 * options.refreshLeaseMs);
+  const waitSignal = AbortSignal.timeout(options.refreshWaitTimeoutMs);
 
-  for (let pollCount = 1; !waitSignal.aborted; pollCount++) {
+  for (let pollCount = 1; ; pollCount++) {
     const document = await readFeedDocument(context, documentId);
     const { feed } = document;
     const expiredForMs = context.getCurrentTime().getTime() - (feed?.expiresAtMs ?? 0);
@@ -23,10 +22,13 @@ export async function loadFeed(
 
     const lease = document.isLeased ? null : await acquireRefreshLease(context, document);
     if (lease) return refreshUnderLease(context, lease, sources, feed);
-    if (feed && feed.stories.length > 0 && expiredForMs < options.cacheGracePeriodMs) return feed;
+    if (feed && expiredForMs < options.cacheGracePeriodMs) return feed;
+    if (waitSignal.aborted) {
+      logger.warn("Waiting for a feed refresh timed out", { documentId });
+      return { stories: feed?.stories ?? [], hasFailed: true };
+    }
     await delay(options.refreshPollIntervalMs * Math.sqrt(pollCount));
   }
-  throw new HttpError("timeout", `refresh of feed "${documentId}" did not finish`);
 }
 
 async function refreshUnderLease(

@@ -6,6 +6,8 @@ export const DEFAULT_FEED_OPTIONS = {
   cacheGracePeriodMs: milliseconds({ hours: 1 }),
   /** Must exceed sourceTimeoutMs + extractionBudgetMs. */
   refreshLeaseMs: 30_000,
+  /** Exceeds refreshLeaseMs. With a refresh after it, it stays within the app's 60-second timeout. */
+  refreshWaitTimeoutMs: 35_000,
   refreshPollIntervalMs: 200,
 
   sourceTimeoutMs: 8_000,

@@ -158,13 +158,13 @@ describe("when every source fails", () => {
     await expect(requestFeed()).rejects.toMatchObject({ code: "upstream_failed" });
   });
 
-  test("the other sections are still returned", async () => {
+  test("the other sections are returned and marked stale", async () => {
     const { publisher, requestFeed } = await createFeedFixture();
     publisher.setFeed("/food/a", [{}]);
 
-    const { articles } = await requestFeed({ sections: ["world", "food"] });
+    const { articles, isStale } = await requestFeed({ sections: ["world", "food"] });
 
-    expect(listPaths(articles)).toEqual(["/story"]);
+    expect([listPaths(articles), isStale]).toEqual([["/story"], true]);
   });
 
   test("a retry succeeds without waiting for the cache lifetime", async () => {

@@ -8,6 +8,7 @@ import { loadStories } from "../../../dev/standIns/news/stories";
 import {
   createTestContext,
   createTestReader,
+  FIXED_CLOCK,
   startTestServer,
   type TestReader,
   type TestServer,
@@ -22,8 +23,9 @@ let reader: TestReader;
 let articles: Article[];
 
 beforeAll(async () => {
-  newsServer = await listenOnLoopback([createNewsStandIn().router]);
+  newsServer = await listenOnLoopback([createNewsStandIn(FIXED_CLOCK.getCurrentTime).router]);
   const adapters = {
+    ...FIXED_CLOCK,
     getFeedCatalog: async () => createSampleFeedCatalog(newsServer.url),
     getWebClient: async () => createLoopbackWebClient(),
   };
@@ -45,7 +47,7 @@ test("the first call returns every story, with its whole body unless it is paywa
     ...listChannels("local", findRegion(request.regionCode)),
   ];
   const expectedBodies = channels.flatMap((channel) =>
-    loadStories(channel, new Date()).map(({ title, paragraphs }) => {
+    loadStories(channel, FIXED_CLOCK.getCurrentTime()).map(({ title, paragraphs }) => {
       const isPaywalled = channel.publisher.access === "paywall";
       return [title, isPaywalled ? null : paragraphs.join("\n\n")] as const;
     }),

@@ -4,7 +4,7 @@ import { Timestamp, type DocumentReference } from "firebase-admin/firestore";
 import { z } from "zod";
 import { COLLECTIONS } from "../collections";
 import type { ServerContext } from "../context";
-import { writeUnlessConflict } from "../feed/writeUnlessConflict";
+import { writeUnlessConflict } from "../firestore/conditionalWrites";
 import { computeSha256 } from "../hashing";
 
 const RETENTION_DAYS = 30;

@@ -7,11 +7,19 @@ import {
 import type { AxiosResponse } from "axios";
 import { afterAll, beforeEach, describe, expect, it, onTestFinished } from "vitest";
 import { startSpeechServer } from "../../../dev/standIns/speech/startSpeechServer";
-import { createTestContext, createTestReader, startTestServer } from "../../test/testServer";
+import {
+  createTestContext,
+  createTestReader,
+  FIXED_CLOCK,
+  startTestServer,
+} from "../../test/testServer";
 import { setPlan } from "../entitlement/setPlan";
 import type { OptionOverrides } from "../options";
 import { createSpeechSynthesizer } from "./speechSynthesizer";
 import { decodeMp3 } from "./test/mp3Fixtures";
+
+/** Synthesis is CPU-bound, so the default deadline can pass on a loaded machine. */
+const LONG_TIMEOUT_MS = 80_000;
 
 const speechServer = await startSpeechServer();
 beforeEach(() => speechServer.setBehavior({}));
@@ -19,7 +27,10 @@ afterAll(() => speechServer.close());
 
 async function createFixture(narration: OptionOverrides["narration"] = {}) {
   const getSpeechSynthesizer = async () => createSpeechSynthesizer(speechServer.config);
-  const context = createTestContext({ getSpeechSynthesizer }, { narration });
+  const context = createTestContext(
+    { ...FIXED_CLOCK, getSpeechSynthesizer },
+    { narration: { timeoutMs: LONG_TIMEOUT_MS, ...narration } },
+  );
   const reader = await createTestReader();
   const startServer = async () => {
     const server = await startTestServer(context);

@@ -1,7 +1,6 @@
 import type { NarratorId } from "@softspoken/domain";
-import axios from "axios";
 import type { SpeechSynthesizer } from "../adapters";
-import { toUpstreamError } from "../upstream/toUpstreamError";
+import { createUpstreamClient } from "../upstream/createUpstreamClient";
 
 export interface SpeechConfig {
   /** Ends in /v1. */
@@ -16,11 +15,10 @@ const MAX_RESPONSE_BYTES = 32_000_000;
 
 /** Returns a client of the /v1/audio/speech protocol. It rejects only with an HttpError. */
 export function createSpeechSynthesizer(config: SpeechConfig): SpeechSynthesizer {
-  const client = axios.create({
-    baseURL: config.baseUrl,
-    headers: config.apiKey ? { Authorization: `Bearer ${config.apiKey}` } : {},
-    responseType: "arraybuffer",
-    maxContentLength: MAX_RESPONSE_BYTES,
+  const client = createUpstreamClient({
+    baseUrl: config.baseUrl,
+    bearerToken: config.apiKey,
+    maxResponseBytes: MAX_RESPONSE_BYTES,
   });
   return {
     async synthesizeSpeech(text, narratorId, signal) {
@@ -30,11 +28,11 @@ export function createSpeechSynthesizer(config: SpeechConfig): SpeechSynthesizer
         voice: config.voices[narratorId],
         response_format: "mp3",
       };
-      try {
-        return (await client.post<Buffer>("audio/speech", body, { signal })).data;
-      } catch (error) {
-        throw toUpstreamError(error);
-      }
+      const response = await client.post<Buffer>("audio/speech", body, {
+        signal,
+        responseType: "arraybuffer",
+      });
+      return response.data;
     },
   };
 }

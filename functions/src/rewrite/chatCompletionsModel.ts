@@ -1,8 +1,7 @@
-import axios from "axios";
 import { z } from "zod";
 import type { CompletionRequest, LanguageModel } from "../adapters";
 import { HttpError } from "../http/HttpError";
-import { toUpstreamError } from "../upstream/toUpstreamError";
+import { createUpstreamClient } from "../upstream/createUpstreamClient";
 
 interface ChatCompletionsConfig {
   /** Ends in /v1. */
@@ -22,21 +21,17 @@ const choiceSchema = z.object({
 const completionSchema = z.object({ choices: z.tuple([choiceSchema], z.unknown()) });
 
 export function createChatCompletionsModel(config: ChatCompletionsConfig): LanguageModel {
-  const client = axios.create({
-    baseURL: config.baseUrl,
-    headers: config.apiKey ? { Authorization: `Bearer ${config.apiKey}` } : {},
-    maxContentLength: MAX_RESPONSE_BYTES,
-    maxRedirects: 0,
+  const client = createUpstreamClient({
+    baseUrl: config.baseUrl,
+    bearerToken: config.apiKey,
+    maxResponseBytes: MAX_RESPONSE_BYTES,
   });
   return {
     async completeChat(request) {
-      const response = await client
-        .post<unknown>("chat/completions", buildRequestBody(config.model, request), {
-          signal: request.signal,
-        })
-        .catch((error: unknown) => {
-          throw toUpstreamError(error);
-        });
+      const body = buildRequestBody(config.model, request);
+      const response = await client.post<unknown>("chat/completions", body, {
+        signal: request.signal,
+      });
       return extractReply(response.data);
     },
   };

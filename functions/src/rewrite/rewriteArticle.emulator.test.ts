@@ -10,7 +10,9 @@ import {
 } from "@softspoken/domain";
 import { beforeEach, describe, expect, it } from "vitest";
 import type { LanguageModelBehavior } from "../../../dev/standIns/languageModel/behavior";
+import { captureLogs } from "../../test/captureLogs";
 import { createTestReader, type TestReader } from "../../test/testServer";
+import { ConfigError } from "../config";
 import { setPlan } from "../entitlement/setPlan";
 import {
   ARTICLE,
@@ -96,6 +98,18 @@ describe("a failure", () => {
     expect(data).toEqual({ status: "failed", reason: "timeout" });
     await expect.poll(server.standIn.getActiveCallCount, { timeout: 30_000 }).toBe(0);
     expect(await getUsedCount(server, reader)).toBe(0);
+  });
+
+  it("through a missing setting logs its name and uses none of the rate limit", async () => {
+    const getLogs = captureLogs();
+    const getLanguageModel = () => Promise.reject(new ConfigError("LANGUAGE_MODEL_URL is not set"));
+    const server = await startServerForTest(
+      { quota: { maxUnchargedCount: 1 } },
+      { getLanguageModel },
+    );
+    await server.requestRewrite(reader, ARTICLE);
+    expect((await server.requestRewrite(reader, ARTICLE)).status).toBe(500);
+    expect(getLogs()).toContain("LANGUAGE_MODEL_URL is not set");
   });
 
   it("can be retried", async () => {

@@ -74,8 +74,9 @@ async function getOrGenerate(
 
   let content: RewriteContent | null = null;
   try {
+    // Before the reservation, so that a configuration error does not use up the rate limit.
+    const model = await context.getLanguageModel();
     const result = await runWithQuota(context, reader, quotaRequest, async () => {
-      const model = await context.getLanguageModel();
       const value = await generateRewrite(model, request, context.options.rewrite, signal);
       return { value, isChargeable: differsFromOriginal(value, request) };
     });

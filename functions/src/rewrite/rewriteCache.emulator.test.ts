@@ -1,8 +1,8 @@
 import { computeMoodKey, type RewriteContent } from "@softspoken/domain";
-import { addDays, addMilliseconds } from "date-fns";
+import { addHours, addMilliseconds } from "date-fns";
 import { Timestamp } from "firebase-admin/firestore";
 import { beforeEach, describe, expect, it, onTestFinished } from "vitest";
-import { createTestReader, type TestReader } from "../../test/testServer";
+import { createTestReader, FIXED_CLOCK, type TestReader } from "../../test/testServer";
 import type { ServerContext } from "../context";
 import { computeSha256 } from "../hashing";
 import { resolveCacheEntry } from "./cacheEntry";
@@ -24,7 +24,7 @@ const clock = { getCurrentTime: () => now };
 
 beforeEach(async () => {
   reader = await createTestReader();
-  now = new Date();
+  now = FIXED_CLOCK.getCurrentTime();
 });
 
 describe("a preset mood's entry", () => {
@@ -83,7 +83,7 @@ describe("a custom mood's entry", () => {
   it("expires after a day", async () => {
     const server = await startServerForTest({}, clock);
     await server.requestRewrite(reader, CUSTOM_MOOD_ARTICLE);
-    now = addDays(now, 1);
+    now = addHours(now, 24);
     await server.requestRewrite(reader, CUSTOM_MOOD_ARTICLE);
     expect(countGenerations(server)).toBe(2);
   });
@@ -168,16 +168,24 @@ describe("the lease", () => {
   it("is renewed while its holder runs", async () => {
     const server = await startServerForTest({ rewrite: { leaseLifetimeMs: 300 } }, clock);
     await acquireLease(server.context);
-    now = addDays(now, 1);
+    now = addHours(now, 24);
     await expect
       .poll(async () => (await getCacheDocuments(server))[0]?.data(), { timeout: 60_000 })
       .toMatchObject({ deleteAt: Timestamp.fromDate(addMilliseconds(now, 300)) });
   });
 
+  it("hides the expired content that it replaces", async () => {
+    const server = await startServerForTest({}, clock);
+    await (await acquireLease(server.context)).release(CONTENT);
+    now = addMilliseconds(now, server.context.options.rewrite.sharedCacheLifetimeMs);
+    await acquireLease(server.context);
+    expect((await getCacheDocuments(server))[0]?.get("content")).toBeNull();
+  });
+
   it("cannot be released by a holder that lost it", async () => {
     const server = await startServerForTest({}, clock);
     const expiredLease = await acquireLease(server.context);
-    now = addDays(now, 1);
+    now = addHours(now, 24);
     await acquireLease(server.context);
     await expiredLease.release(null);
     expect(await getCacheDocuments(server)).toHaveLength(1);

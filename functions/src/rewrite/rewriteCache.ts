@@ -1,27 +1,19 @@
 import { rewriteContentSchema, type RewriteContent } from "@softspoken/domain";
-import { addMilliseconds } from "date-fns";
-import { GrpcStatus, Timestamp, type DocumentSnapshot } from "firebase-admin/firestore";
+import { addMilliseconds } from "date-fns/addMilliseconds";
+import { Timestamp } from "firebase-admin/firestore";
 import { logger } from "firebase-functions/logger";
-import { randomUUID } from "node:crypto";
 import { setTimeout as sleep } from "node:timers/promises";
 import { z } from "zod";
 import type { ServerContext } from "../context";
-import { describeError, getErrorCode } from "../http/describeError";
+import { acquireDocumentLease, type DocumentLease } from "../firestore/documentLease";
+import { describeError } from "../http/describeError";
 import type { CacheEntry } from "./cacheEntry";
 
-/** A document holds `leaseId` while one request generates the rewrite, and then `content`. */
+/** While one request generates the rewrite, `content` is null and `deleteAt` ends its lease. */
 const documentSchema = z.object({
-  content: rewriteContentSchema.optional(),
+  content: rewriteContentSchema.nullable(),
   deleteAt: z.instanceof(Timestamp),
 });
-
-/** Another request wrote or deleted the document first. */
-const CONFLICT_CODES = new Set<unknown>([
-  GrpcStatus.ALREADY_EXISTS,
-  GrpcStatus.FAILED_PRECONDITION,
-  GrpcStatus.NOT_FOUND,
-  GrpcStatus.ABORTED,
-]);
 
 const RENEWALS_PER_LEASE_LIFETIME = 3;
 
@@ -44,10 +36,12 @@ export async function waitForContentOrLease(
     const snapshot = await entry.reference.get();
     const document = documentSchema.safeParse(snapshot.data()).data;
     if (!document || document.deleteAt.toDate() <= context.getCurrentTime()) {
-      const leaseId = randomUUID();
-      if (await acquireLease(context, entry, snapshot, leaseId)) {
-        return { lease: holdLease(context, entry, leaseId) };
-      }
+      const documentLease = await acquireDocumentLease(snapshot, {
+        ...entry.ownership,
+        content: null,
+        deleteAt: computeExpiry(context, context.options.rewrite.leaseLifetimeMs),
+      });
+      if (documentLease) return { lease: renewUntilReleased(context, entry, documentLease) };
     } else if (document.content) {
       return { content: document.content };
     }
@@ -55,73 +49,38 @@ export async function waitForContentOrLease(
   }
 }
 
-/** Conditional writes pick one winner without the lock contention of twenty transactions. */
-async function acquireLease(
+function renewUntilReleased(
   context: ServerContext,
   entry: CacheEntry,
-  staleSnapshot: DocumentSnapshot,
-  leaseId: string,
-): Promise<boolean> {
-  try {
-    if (staleSnapshot.exists) {
-      await entry.reference.delete({ lastUpdateTime: staleSnapshot.updateTime });
-    }
-    await entry.reference.create({
-      ...entry.ownership,
-      leaseId,
-      deleteAt: computeExpiry(context, context.options.rewrite.leaseLifetimeMs),
-    });
-    return true;
-  } catch (error) {
-    if (CONFLICT_CODES.has(getErrorCode(error))) return false;
-    throw error;
-  }
-}
-
-function holdLease(context: ServerContext, entry: CacheEntry, leaseId: string): Lease {
+  documentLease: DocumentLease,
+): Lease {
   const { leaseLifetimeMs } = context.options.rewrite;
   let lastWrite = Promise.resolve();
 
   // A failed write is only logged: the lease then expires, and the reader keeps their result.
-  function enqueueWrite(fields: object | null, lifetimeMs: number): Promise<void> {
+  function enqueueWrite(write: () => Promise<void>): Promise<void> {
     lastWrite = lastWrite
-      .then(() =>
-        writeIfLeaseHeld(
-          entry,
-          leaseId,
-          fields && { ...fields, ...entry.ownership, deleteAt: computeExpiry(context, lifetimeMs) },
-        ),
-      )
+      .then(write)
       .catch((error: unknown) => logger.warn("Rewrite cache write failed", describeError(error)));
     return lastWrite;
   }
 
+  function storeContent(content: RewriteContent | null, lifetimeMs: number): Promise<void> {
+    return documentLease.updateDocument({ content, deleteAt: computeExpiry(context, lifetimeMs) });
+  }
+
   const renewalTimer = setInterval(
-    () => void enqueueWrite({ leaseId }, leaseLifetimeMs),
+    () => void enqueueWrite(() => storeContent(null, leaseLifetimeMs)),
     leaseLifetimeMs / RENEWALS_PER_LEASE_LIFETIME,
   );
   return {
     release(content) {
       clearInterval(renewalTimer);
-      return enqueueWrite(content && { content }, entry.lifetimeMs);
+      return enqueueWrite(() =>
+        content ? storeContent(content, entry.lifetimeMs) : documentLease.deleteDocument(),
+      );
     },
   };
-}
-
-/**
- * Replaces the document, or deletes it when `data` is null. The lease is gone after a takeover or
- * an account deletion, and neither may be undone.
- */
-function writeIfLeaseHeld(
-  { reference }: CacheEntry,
-  leaseId: string,
-  data: object | null,
-): Promise<void> {
-  return reference.firestore.runTransaction(async (transaction) => {
-    if ((await transaction.get(reference)).get("leaseId") !== leaseId) return;
-    if (data) transaction.set(reference, data);
-    else transaction.delete(reference);
-  });
 }
 
 function computeExpiry(context: ServerContext, lifetimeMs: number): Timestamp {

@@ -34,6 +34,11 @@ describe("toUpstreamError", () => {
     expect(toUpstreamError(new AxiosError("socket hang up")).code).toBe("upstream_failed");
   });
 
+  it("names the code of a connection error", () => {
+    const error = new AxiosError("getaddrinfo failed", "ENOTFOUND");
+    expect(toUpstreamError(error).message).toBe("upstream request failed (ENOTFOUND)");
+  });
+
   it("returns an HttpError unchanged", () => {
     const error = new HttpError("timeout", "deadline exceeded");
     expect(toUpstreamError(error)).toBe(error);

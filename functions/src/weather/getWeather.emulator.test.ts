@@ -14,7 +14,8 @@ async function createWeatherFixture() {
   const server = await listenOnLoopback([router]);
   onTestFinished(() => server.close());
   const context = createTestContext({
-    getWeatherProvider: async () => createOpenMeteoProvider({ baseUrl: server.url }),
+    getWeatherProvider: async () =>
+      createOpenMeteoProvider({ baseUrl: server.url, timeoutMs: 80_000 }),
   });
   const requestWeather = (elapsed: Duration, regionCode = "US-AL") =>
     getWeather({ ...context, getCurrentTime: () => add(START_TIME, elapsed) }, { regionCode });

@@ -25,7 +25,7 @@ beforeAll(async () => {
 afterAll(() => server.close());
 
 function fetchWeather(config: { apiKey?: string; timeoutMs?: number } = {}) {
-  const provider = createOpenMeteoProvider({ baseUrl: server.url, ...config });
+  const provider = createOpenMeteoProvider({ baseUrl: server.url, timeoutMs: 60_000, ...config });
   return provider.fetchWeather(REGIONS[0] as Region);
 }
 

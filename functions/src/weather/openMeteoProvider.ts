@@ -1,6 +1,6 @@
-import axios from "axios";
 import { z } from "zod";
 import type { WeatherProvider } from "../adapters";
+import { createUpstreamClient } from "../upstream/createUpstreamClient";
 import { describeWeatherCode } from "./weatherCodes";
 
 interface OpenMeteoConfig {
@@ -26,23 +26,18 @@ export function createOpenMeteoProvider({
   apiKey,
   timeoutMs = DEFAULT_TIMEOUT_MS,
 }: OpenMeteoConfig): WeatherProvider {
-  const client = axios.create({ baseURL: baseUrl, maxContentLength: MAX_RESPONSE_BYTES });
+  const client = createUpstreamClient({ baseUrl, maxResponseBytes: MAX_RESPONSE_BYTES });
   return {
     fetchWeather: async ({ latitude, longitude }) => {
-      const response = await client
-        .get("/v1/forecast", {
-          params: {
-            latitude,
-            longitude,
-            current: "temperature_2m,weather_code,is_day",
-            ...(apiKey && { apikey: apiKey }),
-          },
-          signal: AbortSignal.timeout(timeoutMs),
-        })
-        .catch((error: Error) => {
-          // An axios error carries the request, and with it the key.
-          throw new Error(`Open-Meteo request failed: ${error.message}`);
-        });
+      const response = await client.get("/v1/forecast", {
+        params: {
+          latitude,
+          longitude,
+          current: "temperature_2m,weather_code,is_day",
+          ...(apiKey && { apikey: apiKey }),
+        },
+        signal: AbortSignal.timeout(timeoutMs),
+      });
       const current = forecastSchema.safeParse(response.data).data?.current;
       if (!current) throw new Error("Open-Meteo response has no current weather");
       return {

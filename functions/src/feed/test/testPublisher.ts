@@ -13,6 +13,7 @@ export const LONG_TIMEOUT_OPTIONS: Partial<FeedOptions> = {
   pageTimeoutMs: 60_000,
   extractionBudgetMs: 60_000,
   refreshLeaseMs: 180_000,
+  refreshWaitTimeoutMs: 180_000,
 };
 
 export interface TestPublisher {

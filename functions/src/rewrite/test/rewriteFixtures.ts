@@ -1,7 +1,7 @@
 import { entitlementSchema, type RewriteRequest } from "@softspoken/domain";
 import type { QueryDocumentSnapshot } from "firebase-admin/firestore";
 import { expect, onTestFinished } from "vitest";
-import type { TestReader } from "../../../test/testServer";
+import { FIXED_CLOCK, type TestReader } from "../../../test/testServer";
 import { COLLECTIONS } from "../../collections";
 import { startRewriteServer, type RewriteServer } from "./rewriteServer";
 
@@ -23,7 +23,10 @@ export async function startServerForTest(
   ...[options, adapters]: Parameters<typeof startRewriteServer>
 ): Promise<RewriteServer> {
   const rewrite = { timeoutMs: 80_000, leaseLifetimeMs: 80_000, ...options?.rewrite };
-  const rewriteServer = await startRewriteServer({ ...options, rewrite }, adapters);
+  const rewriteServer = await startRewriteServer(
+    { ...options, rewrite },
+    { ...FIXED_CLOCK, ...adapters },
+  );
   onTestFinished(rewriteServer.close);
   return rewriteServer;
 }
