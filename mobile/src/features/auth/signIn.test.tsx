@@ -8,10 +8,14 @@ function submitEmail(email: string) {
   fireEvent.press(screen.getByRole("button", { name: "Email me a code" }));
 }
 
-async function openCodeField(phone: FakePhone) {
+async function openCodeScreen(phone: FakePhone) {
   await renderApp(phone);
   submitEmail("sam@example.test");
-  return screen.findByLabelText("Sign-in code");
+  await screen.findByLabelText("Sign-in code");
+}
+
+function enterCode(text: string) {
+  fireEvent.changeText(screen.getByLabelText("Sign-in code"), text);
 }
 
 it("explains an invalid address without calling the server", async () => {
@@ -35,7 +39,8 @@ it("keeps the address for a retry when the server is unreachable", async () => {
 
 it("submits a pasted code and opens Setup", async () => {
   const phone = createFakePhone();
-  fireEvent.changeText(await openCodeField(phone), "481-907");
+  await openCodeScreen(phone);
+  enterCode("481-907");
   expect(await screen.findByText("What do you want to keep up with?")).toBeOnTheScreen();
   expect(phone.getRequests("verifyCode").map((request) => request.body)).toEqual([
     { email: "sam@example.test", code: "481907" },
@@ -43,7 +48,8 @@ it("submits a pasted code and opens Setup", async () => {
 });
 
 it("offers the code field to one-time-code autofill", async () => {
-  expect(await openCodeField(createFakePhone())).toHaveProp("textContentType", "oneTimeCode");
+  await openCodeScreen(createFakePhone());
+  expect(screen.getByLabelText("Sign-in code")).toHaveProp("textContentType", "oneTimeCode");
 });
 
 it.each([
@@ -54,15 +60,16 @@ it.each([
 ])("shows error %# beside the code", async (error, expectedMessage) => {
   const phone = createFakePhone();
   phone.handlers.verifyCode = () => Promise.reject(error);
-  fireEvent.changeText(await openCodeField(phone), "481907");
+  await openCodeScreen(phone);
+  enterCode("481907");
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
 
 it("keeps the code for a retry when the server is unreachable", async () => {
   const phone = createFakePhone();
-  const codeField = await openCodeField(phone);
+  await openCodeScreen(phone);
   phone.setOnline(false);
-  fireEvent.changeText(codeField, "481907");
+  enterCode("481907");
   const retryButton = await screen.findByRole("button", { name: "Try again" });
   phone.setOnline(true);
   fireEvent.press(retryButton);
@@ -71,7 +78,7 @@ it("keeps the code for a retry when the server is unreachable", async () => {
 
 it("sends a new code after the countdown", async () => {
   const phone = createFakePhone();
-  await openCodeField(phone);
+  await openCodeScreen(phone);
   expect(screen.getByText(/Send a new code in 0:(29|30)/)).toBeOnTheScreen();
   act(() => jest.advanceTimersByTime(31_000));
   fireEvent.press(screen.getByRole("button", { name: "Send a new code" }));
@@ -80,7 +87,7 @@ it("sends a new code after the countdown", async () => {
 });
 
 it("returns to the typed address to change it", async () => {
-  await openCodeField(createFakePhone());
+  await openCodeScreen(createFakePhone());
   fireEvent.press(screen.getByRole("button", { name: "Change address" }));
   expect(await screen.findByLabelText("Email address")).toHaveDisplayValue("sam@example.test");
 });

@@ -1,5 +1,6 @@
+import type { VideoPlayer } from "expo-video";
 import { describe, expect, it, vi } from "vitest";
-import { createAudioPlayer } from "./audioPlayer";
+import { createAudioPlayer, getAudioPlayer } from "./audioPlayer";
 import { FakeVideoPlayer } from "./test/fakeVideoPlayer";
 import type { AudioEvent } from "./types";
 
@@ -9,11 +10,16 @@ vi.mock("expo-video", () => ({ createVideoPlayer }));
 const METADATA = { title: "Gale reaches Tarn Bay", artist: "Coast Courier · Wren" };
 const TRACK = { source: "file:///gale.mp3", metadata: METADATA };
 
+it("creates one native player for all callers", () => {
+  createVideoPlayer.mockReturnValue(new FakeVideoPlayer("android"));
+  expect(getAudioPlayer()).toBe(getAudioPlayer());
+});
+
 describe.each(["ios", "android"] as const)("on %s", (platform) => {
   function createPlayers() {
     const video = new FakeVideoPlayer(platform);
     createVideoPlayer.mockReturnValue(video);
-    const player = createAudioPlayer(createVideoPlayer(null));
+    const player = createAudioPlayer(createVideoPlayer() as VideoPlayer);
     const events: AudioEvent[] = [];
     player.observeEvents((event) => events.push(event));
     return { video, player, events };
