@@ -1,9 +1,11 @@
 import type { Page } from "@playwright/test";
 import type { NarrateRequest } from "@softspoken/domain";
+import { dropConnection, holdRequest, interceptFunction } from "../support/backend";
 import {
   getAudioState,
   getMiniPlayer,
   getSheetButton,
+  loopAudio,
   openPlayerSheet,
   waitForPlayback,
 } from "../support/player";
@@ -119,11 +121,48 @@ test("a stored narration plays offline after a restart", async ({ page, context 
   await waitForPlayback(page);
 });
 
-test("dragging the progress bar seeks at the chosen speed", async ({ page }) => {
+test("a narration that a restart interrupted plays on Try again", async ({ page }) => {
+  await openOriginalStory(page);
+  const restoreNarrate = await interceptFunction(page, "narrate", holdRequest);
+  const request = waitForNarrateRequest(page);
+  await getButton(page, "Listen").click();
+  await request;
+  await page.reload();
+  await restoreNarrate();
+
+  await getButton(page, "Try again").click();
+
+  await waitForPlayback(page);
+});
+
+test("a narration that lost its connection plays on Try again from the feed", async ({ page }) => {
+  await openOriginalStory(page);
+  const restoreNarrate = await interceptFunction(page, "narrate", dropConnection);
+  await getButton(page, "Listen").click();
+  await getButton(page, "Back").click();
+  await expect(getMiniPlayer(page)).toContainText("We couldn’t connect");
+  await restoreNarrate();
+
+  await getMiniPlayer(page).getByRole("button", { name: "Try again" }).click();
+
+  await waitForPlayback(page);
+});
+
+test("the chosen speed applies to the playing narration", async ({ page }) => {
   await openOriginalStory(page);
   await startNarration(page);
   await openPlayerSheet(page);
+
   await getTab(page, "1.5×").click();
+
+  await expect(page.locator("video")).toHaveJSProperty("playbackRate", 1.5);
+});
+
+test("dragging the progress bar seeks", async ({ page }) => {
+  await openOriginalStory(page);
+  await startNarration(page);
+  await openPlayerSheet(page);
+  await getSheetButton(page, "Pause").click();
   const slider = page.getByRole("slider", { name: "Position" });
 
   await slider.dragTo(slider, {
@@ -131,9 +170,12 @@ test("dragging the progress bar seeks at the chosen speed", async ({ page }) => 
     targetPosition: { x: 175, y: 22 },
   });
 
-  const { positionSec, durationSec, speed } = await getAudioState(page);
-  expect(positionSec / durationSec).toBeCloseTo(0.5, 1);
-  expect(speed).toBe(1.5);
+  await expect
+    .poll(async () => {
+      const { positionSec, durationSec } = await getAudioState(page);
+      return positionSec / durationSec;
+    })
+    .toBeCloseTo(0.5, 1);
 });
 
 test("a narration resumes at its position after a preview", async ({ page }) => {
@@ -143,9 +185,9 @@ test("a narration resumes at its position after a preview", async ({ page }) => 
   await getSheetButton(page, "Skip forward 15 seconds").click();
   const narration = await getAudioState(page);
   await getSheetButton(page, "Narrator, Wren").click();
+  await loopAudio(page);
   await getSheetButton(page, "Preview Sol").click();
-  await waitForPlayback(page, 0);
-  expect((await getAudioState(page)).source).toContain("sol");
+  await expect.poll(async () => (await getAudioState(page)).source).toContain("sol");
 
   await getSheetButton(page, "Back to the player").click();
   await getSheetButton(page, "Play").click();

@@ -1,7 +1,7 @@
 import type { Route } from "@playwright/test";
 import { interceptFunction, respondWithError } from "../support/backend";
 import { captureMainScreen, captureState } from "../support/capture";
-import { getSheetButton, openPlayerSheet, waitForPlayback } from "../support/player";
+import { getSheetButton, loopAudio, openPlayerSheet, waitForPlayback } from "../support/player";
 import { getButton, getText, openStory, signIn, startReading } from "../support/steps";
 import { expect, test } from "../support/test";
 
@@ -10,6 +10,7 @@ test("narrator preview in Setup", async ({ page }) => {
   await page.getByRole("checkbox", { name: "World", exact: true }).click();
   await getButton(page, "Next").click();
   await getButton(page, "Skip").click();
+  await loopAudio(page);
   await getButton(page, "Preview Wren").click();
   await waitForPlayback(page, 0);
   await captureState(page, "setup-preview-playing");

@@ -1,5 +1,5 @@
 import { captureMainScreen, captureState } from "../support/capture";
-import { getButton, getText, signIn } from "../support/steps";
+import { getButton, getTab, getText, signIn } from "../support/steps";
 import { expect, test } from "../support/test";
 
 test("setup", async ({ page }) => {
@@ -33,4 +33,8 @@ test("setup", async ({ page }) => {
 
   await getButton(page, "Skip").click();
   await captureMainScreen(page, "setup-narrator-region-skipped");
+
+  await getTab(page, "Step 1: Interests").click();
+  await getButton(page, "Back").click();
+  await captureState(page, "setup-change-account");
 });

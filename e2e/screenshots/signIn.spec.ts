@@ -51,6 +51,7 @@ test("code entry", async ({ page }) => {
   const failures = [
     { name: "expired", respond: respondWithError("code_expired"), text: "has expired" },
     { name: "exhausted", respond: respondWithError("code_exhausted"), text: "too many tries" },
+    { name: "busy", respond: respondWithError("rate_limited"), text: "Busy, try in a minute." },
     { name: "unreachable", respond: dropConnection, text: "couldn’t reach" },
   ];
   for (const [index, { name, respond, text }] of failures.entries()) {
@@ -59,4 +60,8 @@ test("code entry", async ({ page }) => {
     await expect(getText(page, text)).toBeVisible();
     await captureState(page, `code-${name}`);
   }
+
+  await interceptFunction(page, "verifyCode", holdRequest);
+  await getButton(page, "Try again").click();
+  await captureState(page, "code-checking");
 });

@@ -20,7 +20,6 @@ interface AudioState {
   isPaused: boolean;
   positionSec: number;
   durationSec: number;
-  speed: number;
 }
 
 /** Reads the media element through which expo-video plays in a browser. */
@@ -30,8 +29,12 @@ export function getAudioState(page: Page): Promise<AudioState> {
     isPaused: video.paused,
     positionSec: video.currentTime,
     durationSec: video.duration,
-    speed: video.playbackRate,
   }));
+}
+
+/** Keeps a five-second preview playing for as long as a slow machine needs. */
+export async function loopAudio(page: Page): Promise<void> {
+  await page.locator("video").evaluate((video: HTMLVideoElement) => (video.loop = true));
 }
 
 export async function waitForPlayback(page: Page, pastSec = 0.5): Promise<void> {
