@@ -77,6 +77,15 @@ describe("with a recent mood", () => {
     expect(phone.getRequests("rewrite")).toHaveLength(1);
   });
 
+  it("finishes the rewrite after the reader has left", async () => {
+    const phone = await createReadingPhone();
+    const releaseResponses = delayRewrites(phone);
+    await openArticle(phone);
+    await press("button", "Back");
+    await act(async () => releaseResponses());
+    expect(await screen.findByTestId("story-card")).toHaveTextContent(/Tone adjusted for: Anxious/);
+  });
+
   it("marks a paragraph that was left as written", async () => {
     const phone = await createReadingPhone();
     phone.handlers.rewrite = (request) => {

@@ -79,6 +79,25 @@ it("drops a stored rewrite once the publisher corrects the story", async () => {
   expect(await screen.findByText(ORIGINAL_TITLE)).toBeOnTheScreen();
 });
 
+it("switches the version when storage is full", async () => {
+  const phone = await createPhoneWithRewrite();
+  await renderApp(phone);
+  await screen.findByText(REWRITTEN_TITLE);
+  phone.storage.isWriteFailing = () => true;
+  await pressFirstToggle();
+  expect(await screen.findByText(ORIGINAL_TITLE)).toBeOnTheScreen();
+});
+
+it("sends one request for repeated taps", async () => {
+  const phone = await createReadingPhone();
+  const releaseResponses = delayRewrites(phone);
+  await renderApp(phone);
+  for (let tapCount = 0; tapCount < 3; tapCount++) await pressFirstToggle();
+  await act(async () => releaseResponses());
+  await screen.findByText(REWRITTEN_TITLE);
+  expect(phone.getRequests("rewrite")).toHaveLength(1);
+});
+
 it("shows a failure on the card", async () => {
   const phone = await createReadingPhone();
   failRewrites(phone, "rate_limited");
