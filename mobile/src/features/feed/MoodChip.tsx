@@ -20,10 +20,10 @@ export function MoodChip({ isSharingRow }: { isSharingRow: boolean }): ReactNode
       label={mood ? `Mood: ${mood.name}` : NO_MOOD_TEXT}
       accessibilityHint="Opens the check-in"
       onPress={() => router.navigate("/check-in")}
-      className={`min-h-11 flex-row items-center gap-1.5 rounded-card bg-surface px-3 py-2 ${widthClass}`}
+      className={`min-h-11 flex-row items-center gap-1.5 rounded-card bg-surface px-2.5 py-2 ${widthClass}`}
     >
       <View>
-        <MoodGlyph preset={mood?.preset ?? null} width={28} />
+        <MoodGlyph preset={mood?.preset ?? null} width={24} />
       </View>
       <Text variant="smallStrong" color={accent} numberOfLines={1} className="shrink">
         {mood?.name ?? NO_MOOD_TEXT}
