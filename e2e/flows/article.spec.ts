@@ -1,4 +1,6 @@
 import type { Locator, Page } from "@playwright/test";
+import { interceptFunction } from "../support/backend";
+import { fitWholeFeed } from "../support/feed";
 import {
   completeSetup,
   getButton,
@@ -39,6 +41,14 @@ async function startReadingWithCustomMood(page: Page): Promise<void> {
   await completeSetup(page);
   await page.getByRole("textbox", { name: "Or use your own words" }).fill("scattered");
   await getButton(page, "Save and read").click();
+}
+
+async function openUnreadStory(page: Page): Promise<void> {
+  await getStoryCards(page)
+    .getByRole("link", { name: /^(?!Read\.)/ })
+    .first()
+    .click();
+  await expect(getBody(page)).toBeVisible();
 }
 
 test("a new reader signs in, checks in as Anxious and reads a rewrite with every number", async ({
@@ -88,7 +98,7 @@ test("a second opening shows the rewrite without a request or a charge", async (
 
   await openStory(page);
 
-  expect(await getText(page, "Tone adjusted for: scattered").isVisible()).toBe(true);
+  await expect(getText(page, /^AI rewrote/)).toBeVisible();
   await expect(getText(page, "4 rewrites left today")).toBeVisible();
   expect(requests).toEqual([]);
 });
@@ -97,16 +107,15 @@ test("a free reader's sixth rewrite opens the Paywall, and continues after a pur
   page,
 }) => {
   await startReadingWithCustomMood(page);
+  await fitWholeFeed(page);
   // An unchanged result is free, so using five rewrites may take more than five stories.
-  let cardIndex = 0;
   let hasRewritesLeft = true;
   while (hasRewritesLeft) {
-    await openStory(page, cardIndex++);
-    await expect(getBody(page)).toBeVisible();
+    await openUnreadStory(page);
     hasRewritesLeft = await getText(page, "No rewrites left today").isHidden();
     await getButton(page, "Back").click();
   }
-  await openStory(page, cardIndex);
+  await openUnreadStory(page);
   await expect(getText(page, "You’ve used today’s rewrites")).toBeVisible();
   await expect(page).toHaveURL(/\/article\//);
 
@@ -131,4 +140,20 @@ test("a stored rewrite opens offline", async ({ page, context }) => {
 
   await expect(getText(page, /AI rewrote/)).toBeVisible();
   await expect(getTab(page, "Rewritten")).toBeEnabled();
+});
+
+test("a rewrite whose response is lost is charged once", async ({ page }) => {
+  const restoreRewrite = await interceptFunction(page, "rewrite", async (route) => {
+    await route.fetch({ timeout: 0 });
+    await route.abort();
+  });
+  await startReadingWithCustomMood(page);
+  await openStory(page);
+  await expect(getButton(page, "Try again")).toBeVisible();
+  await restoreRewrite();
+
+  await getButton(page, "Try again").click();
+
+  await expect(getText(page, /^AI rewrote/)).toBeVisible();
+  await expect(getText(page, "4 rewrites left today")).toBeVisible();
 });

@@ -1,5 +1,7 @@
+import type { Page } from "@playwright/test";
+import { feedResponseSchema } from "@softspoken/domain";
 import { holdRequest, interceptFunction } from "../support/backend";
-import { checkInStrongly, getBounds, scrollFeedTo } from "../support/feed";
+import { checkInStrongly, fitWholeFeed, getBounds, scrollFeedToEnd } from "../support/feed";
 import {
   completeSetup,
   getButton,
@@ -11,6 +13,18 @@ import {
   startReading,
 } from "../support/steps";
 import { expect, test } from "../support/test";
+
+/** Groups the cards' intensities by position, since the list does not keep its DOM in order. */
+async function readIntensities(page: Page): Promise<{ main: number[]; deferred: number[] }> {
+  const divider = await getBounds(page.getByRole("heading", { name: "Heavier stories" }));
+  const intensities = { main: [] as number[], deferred: [] as number[] };
+  for (const label of await page.getByRole("img", { name: /^Intensity/ }).all()) {
+    const intensity = Number((await label.getAttribute("aria-label"))?.match(/\d+/)?.[0]);
+    const { y } = await getBounds(label);
+    intensities[y < divider.y ? "main" : "deferred"].push(intensity);
+  }
+  return intensities;
+}
 
 test("offline, the feed shows cached cards and a banner, and disables rewriting", async ({
   page,
@@ -33,23 +47,17 @@ test("with mood Low at intensity 5, stories of intensity 8 or more follow the ot
   await signIn(page);
   await completeSetup(page, { interests: ["World", "Travel"] });
   await checkInStrongly(page, "Low");
-  // A viewport that fits the whole feed makes the list mount every card.
-  await page.setViewportSize({ width: 390, height: 5000 });
+  await fitWholeFeed(page);
   await expect(getText(page, "That’s everything for now.")).toBeVisible();
 
-  const divider = await getBounds(page.getByRole("heading", { name: "Heavier stories" }));
-  const intensitiesBefore: number[] = [];
-  const intensitiesAfter: number[] = [];
-  for (const label of await page.getByRole("img", { name: /^Intensity/ }).all()) {
-    const intensity = Number((await label.getAttribute("aria-label"))?.match(/\d+/)?.[0]);
-    const { y } = await getBounds(label);
-    (y < divider.y ? intensitiesBefore : intensitiesAfter).push(intensity);
-  }
-
-  expect(intensitiesBefore).not.toEqual([]);
-  expect(intensitiesAfter).not.toEqual([]);
-  expect(Math.max(...intensitiesBefore)).toBeLessThan(8);
-  expect(Math.min(...intensitiesAfter)).toBeGreaterThanOrEqual(8);
+  // Rows move until the list has measured them all.
+  await expect(async () => {
+    const { main, deferred } = await readIntensities(page);
+    expect(main).not.toEqual([]);
+    expect(deferred).not.toEqual([]);
+    expect(Math.max(...main)).toBeLessThan(8);
+    expect(Math.min(...deferred)).toBeGreaterThanOrEqual(8);
+  }).toPass();
 });
 
 test("with no region, the Local tab prompts to add one", async ({ page }) => {
@@ -75,17 +83,18 @@ test("after a restart, a cached story opens in full before any response", async 
 });
 
 test("switching tabs far down the feed starts at the other tab's first story", async ({ page }) => {
-  await startReading(page);
-  await getTab(page, "Local").click();
-  const firstLocalCard = getStoryCards(page)
-    .filter({ hasText: /^Local/ })
-    .first();
-  const firstLocalName = await firstLocalCard.getByRole("link").getAttribute("aria-label");
-  await getTab(page, "For you").click();
-  await scrollFeedTo(page, getText(page, "You’re caught up"));
+  await signIn(page);
+  const feedResponse = page.waitForResponse(
+    (response) => response.url().endsWith("/feed") && response.request().method() === "POST",
+    { timeout: 0 },
+  );
+  await completeSetup(page);
+  const { articles } = feedResponseSchema.parse(await (await feedResponse).json());
+  const newestLocalTitle = articles.find((article) => article.isLocal)?.title ?? "No local story";
+  await getButton(page, "Not now").click();
+  await scrollFeedToEnd(page);
 
-  await getTab(page, "Local").click();
+  await page.getByTestId("pinned-tabs").getByRole("tab", { name: "Local" }).click();
 
-  const title = firstLocalName?.split(". Local")[0];
-  await expect(page.getByRole("link", { name: title })).toBeInViewport({ ratio: 0.99 });
+  await expect(page.getByRole("link", { name: newestLocalTitle })).toBeInViewport({ ratio: 0.99 });
 });

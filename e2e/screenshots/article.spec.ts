@@ -14,6 +14,7 @@ import {
   respondWithJson,
 } from "../support/backend";
 import { captureMainScreen, captureState } from "../support/capture";
+import { scrollFeed } from "../support/feed";
 import {
   getButton,
   getStoryCards,
@@ -24,13 +25,13 @@ import {
 } from "../support/steps";
 import { expect, test } from "../support/test";
 
-const STORM = {
-  title: "Monster storm slams Port Ellis, plunging 4,200 homes into darkness",
-  summary: "Crews are scrambling to reconnect most homes by Thursday.",
+const FLOOD = {
+  title: "Devastating flood wreaks havoc in Aldwick, forcing 1,900 residents to flee",
+  summary: "Engineers are scrambling to reopen both bridges before Saturday.",
   bodyText: [
-    "A monster storm slammed Port Ellis on Sunday night, plunging 4,200 homes into darkness. Ferocious winds were measured at 78 mph. Two people were injured.",
-    "Crews are scrambling to reconnect most homes by Thursday. Three shelters are open in the meantime.",
-    "“We know where the damage is and we are working through it,” said Mara Okafor, who leads the repair effort for Northline Energy.",
+    "A devastating flood wreaked havoc in Aldwick on Tuesday, and 1,900 residents left their homes. The river peaked at 5.4 metres. Four people needed hospital care.",
+    "Engineers are scrambling to reopen both bridges before Saturday. The sports hall has 300 beds for anyone who cannot go back.",
+    "“The water is dropping and the pumps will run all night,” said Ines Varga, the duty officer at Tessel Water.",
   ].join("\n\n"),
 };
 const LONG_MOOD =
@@ -84,7 +85,7 @@ async function openNextStory(page: Page, cardIndex: number): Promise<void> {
 }
 
 test("a rewritten story, its details and its original", async ({ page }) => {
-  await serveStories(page, [STORM, { ...STORM, bodyText: null }, STORM, STORM]);
+  await serveStories(page, [FLOOD, { ...FLOOD, bodyText: null }, FLOOD, FLOOD]);
   await startReading(page);
   await openStory(page);
   await expect(getText(page, "Tone adjusted for: Anxious")).toBeVisible();
@@ -112,7 +113,7 @@ test("a rewritten story, its details and its original", async ({ page }) => {
   await captureAfterText(page, /We left 1 paragraph/, "article-left-as-written");
 
   await editRewrites(page, ({ passages }) => ({
-    title: STORM.title,
+    title: FLOOD.title,
     passages: passages.map((passage) => ({ ...passage, rewrite: passage.original })),
   }));
   await openNextStory(page, 3);
@@ -123,9 +124,9 @@ test("a rewritten story, its details and its original", async ({ page }) => {
 
 test("a rewrite that is generating or has failed", async ({ page, context }) => {
   await serveStories(page, [
-    STORM,
-    STORM,
-    { ...STORM, bodyText: `${STORM.bodyText}\n\n`.repeat(70) },
+    FLOOD,
+    FLOOD,
+    { ...FLOOD, bodyText: `${FLOOD.bodyText}\n\n`.repeat(70) },
   ]);
   await interceptFunction(page, "rewrite", holdRequest);
   await startReading(page);
@@ -178,15 +179,15 @@ test("a rewrite that is generating or has failed", async ({ page, context }) => 
 test("no mood, a long mood and unusual text", async ({ page }) => {
   await serveStories(page, [
     {
-      ...STORM,
-      title: `🌧️ ${STORM.title}, ${"as ferries, schools and the coast road close, ".repeat(3)}officials say`,
+      ...FLOOD,
+      title: `🌧️ ${FLOOD.title}, as schools, the cattle market and the ring road close for a second day and forecasters expect more rain in the hills before the weekend`,
     },
-    { ...STORM, summary: "", bodyText: null },
+    { ...FLOOD, summary: "", bodyText: null },
     {
-      title: "عاصفة تقطع الكهرباء عن 4,200 منزل في الميناء",
+      title: "فيضان يغلق 3 جسور في وسط المدينة",
       summary: "",
       bodyText:
-        "وصلت عاصفة قوية إلى الميناء ليلة الأحد، وانقطعت الكهرباء عن 4,200 منزل.\n\nتتوقع الفرق إعادة التيار يوم الخميس.",
+        "ارتفع منسوب النهر صباح الثلاثاء، وغادر 1,900 شخص منازلهم.\n\nيعمل المهندسون على فتح الجسور قبل يوم السبت.",
     },
   ]);
   await startReading(page, { mood: null });
@@ -206,5 +207,6 @@ test("no mood, a long mood and unusual text", async ({ page }) => {
   await captureAfterText(page, /We have only the headline/, "article-headline-only");
   await getButton(page, "Back").click();
   await expect(getStoryCards(page).first()).toBeVisible();
-  await captureState(page, "card-long-text");
+  await scrollFeed(page, 0);
+  await captureMainScreen(page, "card-long-text");
 });

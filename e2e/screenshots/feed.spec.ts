@@ -6,7 +6,7 @@ import {
   respondWithJson,
 } from "../support/backend";
 import { captureMainScreen, captureState } from "../support/capture";
-import { checkInStrongly, scrollFeed, scrollFeedTo } from "../support/feed";
+import { checkInStrongly, scrollFeed, scrollFeedToEnd } from "../support/feed";
 import {
   completeSetup,
   getButton,
@@ -53,7 +53,10 @@ test("feed with stories", async ({ page, context }) => {
   await scrollFeed(page, 800);
   await captureMainScreen(page, "feed-scrolled");
 
-  await scrollFeedTo(page, getText(page, "You’re caught up"));
+  await scrollFeedToEnd(page);
+  await getText(page, "You’re caught up").evaluate((row) =>
+    row.scrollIntoView({ block: "center" }),
+  );
   await captureState(page, "feed-heavier-stories");
 
   await scrollFeed(page, 0);
@@ -63,6 +66,13 @@ test("feed with stories", async ({ page, context }) => {
   await context.setOffline(true);
   await getStoryCards(page).first().getByTestId("tooltip-target").click();
   await captureState(page, "feed-offline");
+});
+
+test("feed before a check-in", async ({ page }) => {
+  await startReading(page, { mood: null });
+  await expect(getText(page, /Open-Meteo/)).toBeVisible();
+  await expect(getStoryCards(page).first()).toBeVisible();
+  await captureMainScreen(page, "feed-no-mood");
 });
 
 test("feed without stories", async ({ page, context }) => {
@@ -105,7 +115,8 @@ test("feed refreshing and muted", async ({ page }) => {
   await expect(getStoryCards(page).first()).toBeVisible();
   await getButton(page, "Got it").click();
   await muteWords("asteroid");
-  await scrollFeedTo(page, getText(page, "You’re caught up"));
+  await scrollFeedToEnd(page);
+  await getText(page, /hidden by your muted words/).scrollIntoViewIfNeeded();
   await captureState(page, "feed-caught-up");
 
   await interceptFunction(page, "feed", dropConnection);

@@ -1,5 +1,5 @@
 import { expect, type Locator, type Page } from "@playwright/test";
-import { getButton } from "./steps";
+import { getButton, getText } from "./steps";
 
 /** Starts on the check-in screen, and saves `mood` at intensity 5. */
 export async function checkInStrongly(page: Page, mood: string): Promise<void> {
@@ -21,11 +21,15 @@ export async function scrollFeed(page: Page, offset: number): Promise<void> {
   await page.getByTestId("feed-list").evaluate((list, top) => (list.scrollTop = top), offset);
 }
 
-/** Scrolls in steps, because the list mounts only the rows near the viewport. */
-export async function scrollFeedTo(page: Page, row: Locator): Promise<void> {
+/** The list mounts only the rows near the viewport, so this makes it mount them all. */
+export function fitWholeFeed(page: Page): Promise<void> {
+  return page.setViewportSize({ width: 390, height: 6000 });
+}
+
+/** Repeats the scroll, because the list grows as it measures its rows. */
+export async function scrollFeedToEnd(page: Page): Promise<void> {
   await expect(async () => {
-    await page.getByTestId("feed-list").evaluate((list) => (list.scrollTop += 400));
-    await expect(row).toBeInViewport({ timeout: 300 });
-  }).toPass({ intervals: [0], timeout: 60_000 });
-  await row.evaluate((element) => element.scrollIntoView({ block: "center" }));
+    await page.getByTestId("feed-list").evaluate((list) => (list.scrollTop = list.scrollHeight));
+    expect(await getText(page, "You’re caught up").count()).toBe(1);
+  }).toPass();
 }
