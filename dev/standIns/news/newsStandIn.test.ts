@@ -60,12 +60,12 @@ test("an unknown region has no sources", () => {
 });
 
 test("a link consists of the request's host and the story's file name", async () => {
-  const [item] = await fetchItems("/news/harbour-post/world");
-  expect(item?.link).toBe(`${server.url}/news/harbour-post/world/ferry-kessary-strait`);
+  const [item] = await fetchItems("/news/cormorant-courier/world");
+  expect(item?.link).toBe(`${server.url}/news/cormorant-courier/world/ferry-kessary-strait`);
 });
 
 test("a full-text publisher puts the body in its feed", async () => {
-  const [item] = await fetchItems("/news/harbour-post/world");
+  const [item] = await fetchItems("/news/cormorant-courier/world");
   expect(item?.content?.encoded).toMatch(/^<p>At least 31 people died/);
 });
 
@@ -100,7 +100,7 @@ test.each([
   "/news/unknown/world",
   "/news/fieldglass/sport",
   "/news/lamplighter/local",
-  "/news/harbour-post/world/unknown",
+  "/news/cormorant-courier/world/unknown",
 ])("%s answers 404", async (path) => {
   expect((await client.get(server.url + path)).status).toBe(404);
 });

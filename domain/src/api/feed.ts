@@ -11,7 +11,7 @@ export type FeedRequest = z.infer<typeof feedRequestSchema>;
 
 export const feedResponseSchema = z.object({
   articles: z.array(articleSchema),
-  /** True when every source of a requested section failed and its cache was served instead. */
+  /** True when every source of a requested section failed, so its stories may be old or missing. */
   isStale: z.boolean(),
 });
 export type FeedResponse = z.infer<typeof feedResponseSchema>;
