@@ -10,6 +10,8 @@ import { useColors } from "../../theme/Theme";
 import { useFormatTime } from "../../useFormatTime";
 import { describeEntryMood, describeEntryTime } from "./descriptions";
 
+/** The editor shows the whole note. */
+const MAX_NOTE_LINES = 10;
 const HIDDEN_TEXT_NOTICE = "Saved, and kept out of view";
 
 interface EntryCardProps {
@@ -58,7 +60,11 @@ export function EntryCard({ entry, today, onPress }: EntryCardProps): ReactNode 
             <Icon name="ellipsis-horizontal" size={18} color="textMuted" />
           </View>
         </View>
-        {note !== "" && <Text variant="quote">{note}</Text>}
+        {note !== "" && (
+          <Text variant="quote" numberOfLines={MAX_NOTE_LINES}>
+            {note}
+          </Text>
+        )}
         {isTextHidden && (
           <Text variant="small" color="textMuted">
             {HIDDEN_TEXT_NOTICE}
