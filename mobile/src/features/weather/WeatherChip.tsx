@@ -13,6 +13,8 @@ const PROVIDER_NAME = "Open-Meteo.com";
 const PROVIDER_URL = "https://open-meteo.com/";
 /** In a narrower window the icon alone shows the condition, so the chip fits beside the mood. */
 const MIN_WIDTH_FOR_CONDITION = 360;
+/** At the default text size. With large text the chip moves to a row of its own. */
+const MIN_CHIP_WIDTH = 140;
 
 const DAY_ICONS: Record<Weather["category"], IconName> = {
   clear: "sunny-outline",
@@ -34,7 +36,8 @@ const NIGHT_ICONS: typeof DAY_ICONS = {
 export function WeatherChip({ weather, now }: { weather: Weather; now: Date }): ReactNode {
   const { temperatureUnit } = useSession().services.device.getLocale();
   const openUrl = useOpenUrl();
-  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_CONDITION;
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width < MIN_WIDTH_FOR_CONDITION;
 
   const temperature = formatTemperature(weather.tempC, temperatureUnit);
   const summary =
@@ -47,7 +50,8 @@ export function WeatherChip({ weather, now }: { weather: Weather; now: Date }): 
       role="link"
       label={`${[summary, city, age].filter(Boolean).join(", ")}. Weather data by ${PROVIDER_NAME}`}
       onPress={() => openUrl(PROVIDER_URL)}
-      className="min-h-11 grow basis-[140px] flex-row items-center gap-1.5 rounded-card bg-surface px-2.5 py-1"
+      style={{ minWidth: MIN_CHIP_WIDTH * Math.min(fontScale, 2) }}
+      className="min-h-11 grow basis-[8.75rem] flex-row items-center gap-1.5 rounded-card bg-surface px-2.5 py-1"
     >
       <Icon name={icons[weather.category]} size={18} color="accentAmber" />
       <View className="flex-1">
