@@ -50,6 +50,7 @@ export function FeedScreen(): ReactNode {
   }
 
   function selectPinnedTab(selectedTab: FeedTab): void {
+    if (selectedTab === tab) return;
     setTab(selectedTab);
     listRef.current?.scrollToOffset({ offset: getPinnedOffset(), animated: false });
   }
