@@ -10,6 +10,26 @@ export function truncateCharacters(text: string, maxLength: number): string {
   return [...splitGraphemes(text)].slice(0, maxLength).join("");
 }
 
+/** Returns the edited `text` cut to `maxLength` characters, dropping inserted text and never older text. */
+export function limitEditedText(previousText: string, text: string, maxLength: number): string {
+  const characters = [...splitGraphemes(text)];
+  if (characters.length <= maxLength) return text;
+  const previousCharacters = [...splitGraphemes(previousText)];
+  let suffixLength = 0;
+  while (
+    suffixLength < Math.min(previousCharacters.length, maxLength) &&
+    characters.at(-1 - suffixLength) === previousCharacters.at(-1 - suffixLength)
+  ) {
+    suffixLength++;
+  }
+  // When the whole previous text is still in front, the insertion was at the end.
+  if (text.startsWith(previousText)) suffixLength = 0;
+  return [
+    ...characters.slice(0, maxLength - suffixLength),
+    ...characters.slice(characters.length - suffixLength),
+  ].join("");
+}
+
 export function countWords(text: string): number {
   return text.match(/\S+/g)?.length ?? 0;
 }

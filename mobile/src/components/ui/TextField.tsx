@@ -1,4 +1,4 @@
-import { countCharacters, truncateCharacters } from "@softspoken/domain";
+import { countCharacters, limitEditedText } from "@softspoken/domain";
 import { useState, type ReactNode } from "react";
 import { TextInput, View, type TextInputProps } from "react-native";
 import { useColors, useScheme } from "../../theme/Theme";
@@ -47,7 +47,7 @@ export function TextField({
           textAlignVertical={multiline ? "top" : "center"}
           value={value}
           onChangeText={(text) =>
-            onChangeText(maxCharacters ? truncateCharacters(text, maxCharacters) : text)
+            onChangeText(maxCharacters ? limitEditedText(value, text, maxCharacters) : text)
           }
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
