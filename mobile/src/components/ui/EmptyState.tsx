@@ -16,7 +16,7 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, accent, title, message, action }: EmptyStateProps): ReactNode {
   return (
-    <View className="grow items-center justify-center gap-3 px-4 py-12">
+    <View className="grow items-center justify-center gap-3 px-4 py-6">
       <View className="mb-2 rounded-[40px] bg-surfaceMuted p-4">
         <IconBadge icon={icon} accent={accent} size={72} />
       </View>

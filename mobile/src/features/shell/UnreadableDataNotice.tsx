@@ -6,6 +6,8 @@ import { Banner } from "../../components/ui/Banner";
 import { useSession } from "../../session/SessionContext";
 import type { ReaderStorage } from "../../storage/readerStorage";
 
+/** Clears the tab bar or a screen's main button. */
+const BOTTOM_OFFSET = 84;
 const REPORTED_COUNT_SLOT = { key: "reportedUnreadableCount", schema: z.int() };
 
 /** Resolves to the number of unreadable values, or to null when the reader has been told of them all. */
@@ -37,7 +39,10 @@ export function UnreadableDataNotice(): ReactNode {
   };
 
   return (
-    <View className="bg-background px-gutter pt-2" style={{ paddingBottom: insets.bottom + 8 }}>
+    <View
+      className="absolute inset-x-gutter rounded-control border border-accentAmber/40"
+      style={{ bottom: insets.bottom + BOTTOM_OFFSET }}
+    >
       <Banner
         icon="file-tray-outline"
         title="Some saved data couldn’t be read"

@@ -38,14 +38,23 @@ export function SupportSheet(): ReactNode {
       footer={<Button label="Not right now" variant="quiet" onPress={goBack} />}
     >
       <View className="gap-3">
-        <IconBadge icon="heart-outline" accent="accentTeal" size={48} />
-        <Text role="heading" variant="headline">
-          You’re not alone in this
-        </Text>
+        <View className="flex-row items-center gap-3">
+          <IconBadge icon="heart-outline" accent="accentTeal" size={48} />
+          <Text role="heading" variant="headline" className="flex-1">
+            You’re not alone in this
+          </Text>
+        </View>
         <Text color="textMuted">
           If you’re thinking about suicide or hurting yourself, someone is ready to listen. If
           you’re in danger now, call your local emergency number.
         </Text>
+
+        <View className="flex-row gap-2">
+          <Icon name="lock-closed-outline" size={18} color="textMuted" />
+          <Text variant="small" color="textMuted" className="flex-1">
+            Nobody reads your entries, and nobody has been contacted.
+          </Text>
+        </View>
 
         <Card className="mt-1 gap-3 p-4">
           <View className="gap-0.5">
@@ -79,13 +88,6 @@ export function SupportSheet(): ReactNode {
           />
           {error && <FieldError message={error} />}
         </Card>
-
-        <View className="flex-row gap-2 px-1">
-          <Icon name="lock-closed-outline" size={18} color="textMuted" />
-          <Text variant="small" color="textMuted" className="flex-1">
-            Nobody reads your entries, and nobody has been contacted.
-          </Text>
-        </View>
       </View>
     </Sheet>
   );
