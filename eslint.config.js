@@ -1,6 +1,6 @@
 import expoConfig from "eslint-config-expo/flat.js";
 import { defineConfig, globalIgnores } from "eslint/config";
-import typescriptEslint from "typescript-eslint";
+import { configs as typescriptConfigs } from "typescript-eslint";
 
 const TEST_FILES = ["**/*.test.{ts,tsx}", "**/*.spec.ts", "**/test/**"];
 
@@ -87,7 +87,7 @@ export default defineConfig([
       },
     },
     rules: {
-      ...Object.assign({}, ...typescriptEslint.configs.recommendedTypeChecked.map((c) => c.rules)),
+      ...Object.assign({}, ...typescriptConfigs.recommendedTypeChecked.map((c) => c.rules)),
       "@typescript-eslint/consistent-type-imports": ["error", { disallowTypeAnnotations: false }],
       "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
       "@typescript-eslint/switch-exhaustiveness-check": [

@@ -3,7 +3,7 @@ import { execSync } from "node:child_process";
 import { copyFileSync, cpSync, existsSync, readFileSync, rmSync } from "node:fs";
 import path from "node:path";
 import { parseArgs, parseEnv } from "node:util";
-import { validateSettings, type Environment } from "../src/config";
+import { validateSettings } from "../src/config";
 import { getBundleOptions, writeFunctionsManifest } from "./bundleFunctions";
 
 const FUNCTIONS_DIRECTORY = path.join(import.meta.dirname, "..");
@@ -13,7 +13,7 @@ function buildRelease(settingsFile: string): void {
   if (!existsSync(settingsFile)) {
     throw new Error(`${settingsFile} does not exist. Copy functions/.env.example and fill it in.`);
   }
-  validateSettings(parseEnv(readFileSync(settingsFile, "utf8")) as Environment);
+  validateSettings(parseEnv(readFileSync(settingsFile, "utf8")));
 
   rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
   buildSync(getBundleOptions(path.join(FUNCTIONS_DIRECTORY, "src/index.ts"), OUTPUT_DIRECTORY));
