@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { articleSectionSchema } from "./sections";
+import { countWords } from "./text";
 
 /** Ordered from the heaviest tone to the lightest. */
 export const TONES = ["distressing", "serious", "neutral", "hopeful", "uplifting"] as const;
@@ -38,6 +39,10 @@ export function getArticleText(article: Pick<Article, "bodyText" | "summary">): 
   return article.bodyText ?? article.summary;
 }
 
-export function computeMentalLoad(wordCount: number, intensity: number): number {
-  return Math.round(Math.min(10, wordCount / 150 + intensity / 2));
+const MAX_MENTAL_LOAD = 10;
+const WORDS_PER_LOAD_POINT = 150;
+
+export function computeMentalLoad(text: string, intensity: number): number {
+  const wordCount = countWords(text, MAX_MENTAL_LOAD * WORDS_PER_LOAD_POINT);
+  return Math.round(Math.min(MAX_MENTAL_LOAD, wordCount / WORDS_PER_LOAD_POINT + intensity / 2));
 }

@@ -1,8 +1,18 @@
 import { describe, expect, it } from "vitest";
-import { countCharacters, limitEditedText } from "./text";
+import { countCharacters, countWords, limitEditedText } from "./text";
 
 it.each(["👨‍👩‍👧", "🇳🇿", "👍🏽", "e\u0301"])("counts %s as one character", (text) => {
   expect(countCharacters(text)).toBe(1);
+});
+
+describe("countWords", () => {
+  it("separates words at any Unicode whitespace", () => {
+    expect(countWords(" one\u00a0two\r\n\tcafé\u3000שלום ")).toBe(4);
+  });
+
+  it("stops at maxCount", () => {
+    expect(countWords("one two three", 2)).toBe(2);
+  });
 });
 
 describe("limitEditedText", () => {

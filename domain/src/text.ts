@@ -30,8 +30,18 @@ export function limitEditedText(previousText: string, text: string, maxLength: n
   ].join("");
 }
 
-export function countWords(text: string): number {
-  return text.match(/\S+/g)?.length ?? 0;
+/** Counts runs of non-whitespace up to `maxCount`. A loop, because a regex allocates each word. */
+export function countWords(text: string, maxCount = Infinity): number {
+  let wordCount = 0;
+  let isInWord = false;
+  for (let index = 0; index < text.length && wordCount < maxCount; index++) {
+    const code = text.charCodeAt(index);
+    const isVisibleAscii = code > 32 && code < 127;
+    const isWordCharacter = isVisibleAscii || (code !== 32 && /\S/.test(text.charAt(index)));
+    if (isWordCharacter && !isInWord) wordCount++;
+    isInWord = isWordCharacter;
+  }
+  return wordCount;
 }
 
 export function collapseWhitespace(text: string): string {

@@ -1,7 +1,6 @@
 import {
   type Article,
   computeMentalLoad,
-  countWords,
   getArticleText,
   type NutritionLabel,
 } from "@softspoken/domain";
@@ -18,7 +17,7 @@ export function computeLabel(
     articleId: article.id,
     intensity,
     tone,
-    mentalLoad: computeMentalLoad(countWords(getArticleText(article)), intensity),
+    mentalLoad: computeMentalLoad(getArticleText(article), intensity),
     computedAt: computedAt.toISOString(),
   };
 }
