@@ -7,7 +7,7 @@ const WORD_START_PATTERN = /^[a-z]/;
 const OLD_AGE_DEATH_PATTERN = /\b(?:dies|died|dead),? (?:at age|at|aged) (?:[7-9]|10)\d\b/g;
 /** Other numbers are dropped, but in "kills 12" and "12 dead" the number is the victims. */
 const VICTIM_COUNT_PATTERN =
-  /(?<=\bkill(?:s|ed|ing)? (?:at least |more than |over )?)\d[\d,]*\b|\b\d[\d,]*(?= (?:killed|dead|died?)\b)/g;
+  /(\bkill(?:s|ed|ing)? (?:at least |more than |over )?)\d[\d,]*\b|\b\d[\d,]*(?= (?:killed|dead|died?)\b)/g;
 
 export const CLAUSE_BOUNDARY = ",";
 export const OBITUARY_TERM = "obituary";
@@ -30,7 +30,7 @@ export function splitWords(text: string): string[] {
     .replaceAll("’", "'")
     .toLowerCase()
     .replace(OLD_AGE_DEATH_PATTERN, OBITUARY_TERM)
-    .replace(VICTIM_COUNT_PATTERN, "people");
+    .replace(VICTIM_COUNT_PATTERN, "$1people");
   return (normalizedText.match(TOKEN_PATTERN) ?? [])
     .map(normalizeToken)
     .filter((word) => !DETERMINERS.has(word));
