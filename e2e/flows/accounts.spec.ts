@@ -2,21 +2,23 @@ import { createEmailAddress, dropConnection } from "../support/backend";
 import { getButton, getStoryCards, getTab, getText, signIn, startReading } from "../support/steps";
 import { expect, test } from "../support/test";
 
-test("Setup follows the first sign-in and cannot finish until an interest is chosen", async ({
-  page,
-}) => {
-  await signIn(page);
-  await expect(getText(page, "What do you want to keep up with?")).toBeVisible();
-  await getTab(page, "Step 3: Narrator").click();
-  await expect(getButton(page, "Finish")).toBeDisabled();
+test(
+  "Setup follows the first sign-in and cannot finish until an interest is chosen",
+  { tag: "@acceptance" },
+  async ({ page }) => {
+    await signIn(page);
+    await expect(getText(page, "What do you want to keep up with?")).toBeVisible();
+    await getTab(page, "Step 3: Narrator").click();
+    await expect(getButton(page, "Finish")).toBeDisabled();
 
-  await getTab(page, "Step 1: Interests").click();
-  await page.getByRole("checkbox", { name: "World" }).click();
-  await getTab(page, "Step 3: Narrator").click();
-  await getButton(page, "Finish").click();
+    await getTab(page, "Step 1: Interests").click();
+    await page.getByRole("checkbox", { name: "World" }).click();
+    await getTab(page, "Step 3: Narrator").click();
+    await getButton(page, "Finish").click();
 
-  await expect(getButton(page, "Save and read")).toBeVisible();
-});
+    await expect(getButton(page, "Save and read")).toBeVisible();
+  },
+);
 
 test("a signed-in reader reaches the cached feed while the backend is down", async ({ page }) => {
   await startReading(page);

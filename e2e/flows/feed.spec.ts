@@ -26,49 +26,56 @@ async function readIntensities(page: Page): Promise<{ main: number[]; deferred: 
   return intensities;
 }
 
-test("offline, the feed shows cached cards and a banner, and disables rewriting", async ({
-  page,
-  context,
-}) => {
-  await startReading(page);
-  const card = getStoryCards(page).first();
-  await expect(card.getByRole("switch", { name: "Adjust tone" })).toBeEnabled();
+test(
+  "offline, the feed shows cached cards and a banner, and disables rewriting",
+  { tag: "@acceptance" },
+  async ({ page, context }) => {
+    await startReading(page);
+    const card = getStoryCards(page).first();
+    await expect(card.getByRole("switch", { name: "Adjust tone" })).toBeEnabled();
 
-  await context.setOffline(true);
+    await context.setOffline(true);
 
-  await expect(getText(page, /^Offline$/)).toBeVisible();
-  await expect(card).toBeVisible();
-  await expect(card.getByRole("switch", { name: "Adjust tone" })).toBeDisabled();
-});
+    await expect(getText(page, /^Offline$/)).toBeVisible();
+    await expect(card).toBeVisible();
+    await expect(card.getByRole("switch", { name: "Adjust tone" })).toBeDisabled();
+  },
+);
 
-test("with mood Low at intensity 5, stories of intensity 8 or more follow the others", async ({
-  page,
-}) => {
-  await signIn(page);
-  await completeSetup(page, { interests: ["World", "Travel"] });
-  await checkInStrongly(page, "Low");
-  await fitWholeFeed(page);
-  await expect(getText(page, "That’s everything for now.")).toBeVisible();
+test(
+  "with mood Low at intensity 5, stories of intensity 8 or more follow the others",
+  { tag: "@acceptance" },
+  async ({ page }) => {
+    await signIn(page);
+    await completeSetup(page, { interests: ["World", "Travel"] });
+    await checkInStrongly(page, "Low");
+    await fitWholeFeed(page);
+    await expect(getText(page, "That’s everything for now.")).toBeVisible();
 
-  // Rows move until the list has measured them all.
-  await expect(async () => {
-    const { main, deferred } = await readIntensities(page);
-    expect(main).not.toEqual([]);
-    expect(deferred).not.toEqual([]);
-    expect(Math.max(...main)).toBeLessThan(8);
-    expect(Math.min(...deferred)).toBeGreaterThanOrEqual(8);
-  }).toPass();
-});
+    // Rows move until the list has measured them all.
+    await expect(async () => {
+      const { main, deferred } = await readIntensities(page);
+      expect(main).not.toEqual([]);
+      expect(deferred).not.toEqual([]);
+      expect(Math.max(...main)).toBeLessThan(8);
+      expect(Math.min(...deferred)).toBeGreaterThanOrEqual(8);
+    }).toPass();
+  },
+);
 
-test("with no region, the Local tab prompts to add one", async ({ page }) => {
-  await startReading(page, { region: null });
+test(
+  "with no region, the Local tab prompts to add one",
+  { tag: "@acceptance" },
+  async ({ page }) => {
+    await startReading(page, { region: null });
 
-  await getTab(page, "Local").click();
+    await getTab(page, "Local").click();
 
-  await expect(getText(page, "Add a region in Settings")).toBeVisible();
-  await getButton(page, "Choose a region").click();
-  await expect(page).toHaveURL("/preferences/region");
-});
+    await expect(getText(page, "Add a region in Settings")).toBeVisible();
+    await getButton(page, "Choose a region").click();
+    await expect(page).toHaveURL("/preferences/region");
+  },
+);
 
 test("after a restart, a cached story opens in full before any response", async ({ page }) => {
   await startReading(page, { mood: null });

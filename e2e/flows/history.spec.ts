@@ -31,33 +31,41 @@ async function checkInWithWords(page: Page, words: string): Promise<void> {
   await getButton(page, "Save and read").click();
 }
 
-test("a custom mood shows in the feed header and is one entry in Patterns", async ({ page }) => {
-  await checkInWithWords(page, "scattered");
+test(
+  "a custom mood shows in the feed header and is one entry in Patterns",
+  { tag: "@acceptance" },
+  async ({ page }) => {
+    await checkInWithWords(page, "scattered");
 
-  await expect(getButton(page, /scattered/)).toBeVisible();
-  await getTab(page, "Patterns").click();
-  await expect(getHistoryEntries(page)).toHaveText([/scattered/]);
-});
+    await expect(getButton(page, /scattered/)).toBeVisible();
+    await getTab(page, "Patterns").click();
+    await expect(getHistoryEntries(page)).toHaveText([/scattered/]);
+  },
+);
 
-test("deleting a check-in removes it and its reflection from Patterns", async ({ page }) => {
-  await startReading(page);
-  await openStory(page);
-  await getButton(page, "Reflect").click();
-  await getMoodTile(page, "Neutral").click();
-  await getNoteField(page).fill("That helped.");
-  await getButton(page, "Save").click();
-  await expect(getNoteField(page)).toBeHidden();
-  await getButton(page, "Back").click();
-  await getTab(page, "Patterns").click();
-  await expect(getHistoryEntries(page)).toHaveCount(2);
+test(
+  "deleting a check-in removes it and its reflection from Patterns",
+  { tag: "@acceptance" },
+  async ({ page }) => {
+    await startReading(page);
+    await openStory(page);
+    await getButton(page, "Reflect").click();
+    await getMoodTile(page, "Neutral").click();
+    await getNoteField(page).fill("That helped.");
+    await getButton(page, "Save").click();
+    await expect(getNoteField(page)).toBeHidden();
+    await getButton(page, "Back").click();
+    await getTab(page, "Patterns").click();
+    await expect(getHistoryEntries(page)).toHaveCount(2);
 
-  await getButton(page, /^Anxious\. Check-in/).click();
-  await getButton(page, "Delete").click();
-  await getButton(page, "Delete both").click();
+    await getButton(page, /^Anxious\. Check-in/).click();
+    await getButton(page, "Delete").click();
+    await getButton(page, "Delete both").click();
 
-  await expect(getText(page, "Check in a few times to see patterns.")).toBeVisible();
-  await expect(getHistoryEntries(page)).toHaveCount(0);
-});
+    await expect(getText(page, "Check in a few times to see patterns.")).toBeVisible();
+    await expect(getHistoryEntries(page)).toHaveCount(0);
+  },
+);
 
 test("words about self-harm bring up support and reach no server", async ({ page }) => {
   const requestBodies: string[] = [];

@@ -45,43 +45,51 @@ async function goToHomeScreen(page: Page): Promise<void> {
   });
 }
 
-test("a premium reader's narration restarts in the newly chosen voice", async ({ page }) => {
-  await startReading(page, { mood: null });
-  await getTab(page, "Settings").click();
-  await getButton(page, /Upgrade/).click();
-  await buyPremium(page);
-  await getButton(page, "Done").click();
-  await getTab(page, "Feed").click();
-  await openStory(page);
-  const { text } = await startNarration(page);
-  await openPlayerSheet(page);
-  await getSheetButton(page, "Skip forward 15 seconds").click();
-  await waitForPlayback(page, 15);
-  const firstAudio = await getAudioState(page);
+test(
+  "a premium reader's narration restarts in the newly chosen voice",
+  { tag: "@acceptance" },
+  async ({ page }) => {
+    await startReading(page, { mood: null });
+    await getTab(page, "Settings").click();
+    await getButton(page, /Upgrade/).click();
+    await buyPremium(page);
+    await getButton(page, "Done").click();
+    await getTab(page, "Feed").click();
+    await openStory(page);
+    const { text } = await startNarration(page);
+    await openPlayerSheet(page);
+    await getSheetButton(page, "Skip forward 15 seconds").click();
+    await waitForPlayback(page, 15);
+    const firstAudio = await getAudioState(page);
 
-  const request = waitForNarrateRequest(page);
-  await getSheetButton(page, "Narrator, Wren").click();
-  await page.getByRole("radio", { name: "Fergus", exact: true }).click();
+    const request = waitForNarrateRequest(page);
+    await getSheetButton(page, "Narrator, Wren").click();
+    await page.getByRole("radio", { name: "Fergus", exact: true }).click();
 
-  expect(await request).toMatchObject({ narratorId: "fergus", text });
-  await waitForPlayback(page);
-  const secondAudio = await getAudioState(page);
-  expect(secondAudio.positionSec).toBeLessThan(firstAudio.positionSec);
-  expect(secondAudio.durationSec).not.toBe(firstAudio.durationSec);
-  await expect(getSheetButton(page, "Narrator, Fergus")).toBeVisible();
-});
+    expect(await request).toMatchObject({ narratorId: "fergus", text });
+    await waitForPlayback(page);
+    const secondAudio = await getAudioState(page);
+    expect(secondAudio.positionSec).toBeLessThan(firstAudio.positionSec);
+    expect(secondAudio.durationSec).not.toBe(firstAudio.durationSec);
+    await expect(getSheetButton(page, "Narrator, Fergus")).toBeVisible();
+  },
+);
 
-test("with background audio off, going to the home screen pauses playback", async ({ page }) => {
-  await openOriginalStory(page);
-  await startNarration(page);
+test(
+  "with background audio off, going to the home screen pauses playback",
+  { tag: "@acceptance" },
+  async ({ page }) => {
+    await openOriginalStory(page);
+    await startNarration(page);
 
-  await goToHomeScreen(page);
+    await goToHomeScreen(page);
 
-  expect((await getAudioState(page)).isPaused).toBe(true);
-  await expect(
-    getMiniPlayer(page).getByRole("button", { name: "Play", exact: true }),
-  ).toBeVisible();
-});
+    expect((await getAudioState(page)).isPaused).toBe(true);
+    await expect(
+      getMiniPlayer(page).getByRole("button", { name: "Play", exact: true }),
+    ).toBeVisible();
+  },
+);
 
 test("with background audio on, playback continues on the home screen", async ({ page }) => {
   await openOriginalStory(page);
