@@ -4,6 +4,7 @@ const EMULATOR_TESTS = "**/*.emulator.test.ts";
 
 export default defineConfig({
   test: {
+    silent: "passed-only",
     projects: [
       {
         test: {
