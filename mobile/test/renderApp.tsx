@@ -1,4 +1,4 @@
-import { waitFor } from "@testing-library/react-native";
+import { waitForElementToBeRemoved } from "@testing-library/react-native";
 import { renderRouter, screen } from "expo-router/testing-library";
 import path from "node:path";
 import type { ReactNode } from "react";
@@ -11,6 +11,6 @@ export async function renderApp(phone: FakePhone, initialUrl = "/") {
     <ServicesContext value={phone.services}>{children}</ServicesContext>
   );
   const app = renderRouter(path.join(__dirname, "../src/app"), { initialUrl, wrapper });
-  await waitFor(() => expect(screen.queryByLabelText("Softspoken is opening")).toBeNull());
+  await waitForElementToBeRemoved(() => screen.queryByLabelText("Softspoken is opening"));
   return app;
 }
