@@ -14,7 +14,7 @@ export function ToggleHint(): ReactNode {
     <View className="mx-gutter mb-3 flex-row items-center gap-3 rounded-card bg-primaryMuted px-4 py-2">
       <ToggleMark isOn />
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
-        <Text variant="small" className="grow basis-32 py-1">
+        <Text variant="small" className="grow basis-[11rem] py-1">
           Tap C to reword a story for your mood. Tap again for the original.
         </Text>
         <Button
