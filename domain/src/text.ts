@@ -30,17 +30,11 @@ export function limitEditedText(previousText: string, text: string, maxLength: n
   ].join("");
 }
 
-/** Counts runs of non-whitespace up to `maxCount`. A loop, because a regex allocates each word. */
+/** Counts runs of non-whitespace up to `maxCount`, without allocating a string for each. */
 export function countWords(text: string, maxCount = Infinity): number {
+  const wordPattern = /\S+/g;
   let wordCount = 0;
-  let isInWord = false;
-  for (let index = 0; index < text.length && wordCount < maxCount; index++) {
-    const code = text.charCodeAt(index);
-    const isVisibleAscii = code > 32 && code < 127;
-    const isWordCharacter = isVisibleAscii || (code !== 32 && /\S/.test(text.charAt(index)));
-    if (isWordCharacter && !isInWord) wordCount++;
-    isInWord = isWordCharacter;
-  }
+  while (wordCount < maxCount && wordPattern.test(text)) wordCount++;
   return wordCount;
 }
 
