@@ -19,7 +19,7 @@ function readEnvironment(): Environment {
 function printInstructions(isBackendOnly: boolean, isLan: boolean): void {
   const appLines = [
     `  Preview      ${PREVIEW_URL}`,
-    "  On a phone   Install a development build once: cd dev && npx expo run:android --device (or run:ios).",
+    "  On a phone   Install a development build once: cd dev && npx expo run:android --device --no-bundler (or run:ios).",
     isLan
       ? "               Then scan the QR code below. The backend is open to your local network."
       : "               Then restart with `npm run dev -- --lan` and scan the QR code.",
