@@ -1,4 +1,4 @@
-import { waitForElementToBeRemoved } from "@testing-library/react-native";
+import { waitFor } from "@testing-library/react-native";
 import { renderRouter, screen } from "expo-router/testing-library";
 import path from "node:path";
 import type { ReactNode } from "react";
@@ -11,6 +11,7 @@ export async function renderApp(phone: FakePhone, initialUrl = "/") {
     <ServicesContext value={phone.services}>{children}</ServicesContext>
   );
   const app = renderRouter(path.join(__dirname, "../src/app"), { initialUrl, wrapper });
-  await waitForElementToBeRemoved(() => screen.queryByLabelText("Softspoken is opening"));
+  // Asserting on the count keeps a failed poll from formatting the whole element tree.
+  await waitFor(() => expect(screen.queryAllByLabelText("Softspoken is opening").length).toBe(0));
   return app;
 }
