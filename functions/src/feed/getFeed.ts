@@ -1,4 +1,5 @@
 import {
+  deduplicateBy,
   interleaveLists,
   sortStoriesNewestFirst,
   SECTION_IDS,
@@ -12,7 +13,7 @@ import type { ServerContext } from "../context";
 import { HttpError } from "../http/HttpError";
 import { loadFeed } from "./loadFeed";
 import type { FeedOptions } from "./options";
-import { removeDuplicates, takeWithinLimit } from "./selectStories";
+import { takeWithinLimit } from "./selectStories";
 
 interface SectionFeed {
   articles: Article[];
@@ -67,7 +68,10 @@ function selectArticles(feeds: SectionFeed[], options: FeedOptions): Article[] {
   );
   const localIds = new Set(localArticles.map((article) => article.id));
   const sectionArticles = takeWithinLimit(
-    removeDuplicates(candidates.filter(({ id, isLocal }) => !isLocal && !localIds.has(id))),
+    deduplicateBy(
+      candidates.filter(({ id, isLocal }) => !isLocal && !localIds.has(id)),
+      (story) => story.id,
+    ),
     options.sectionsResponseLimit,
   );
   return sortStoriesNewestFirst([...sectionArticles, ...localArticles]);

@@ -1,4 +1,4 @@
-import { interleavePublishers } from "@softspoken/domain";
+import { deduplicateBy, interleavePublishers } from "@softspoken/domain";
 import pLimit from "p-limit";
 import type { FeedSource, WebClient } from "../adapters";
 import type { ServerContext } from "../context";
@@ -8,7 +8,7 @@ import type { CachedFeed, DraftStory } from "./cachedFeed";
 import type { FeedOptions } from "./options";
 import { createPageReader } from "./pageReader";
 import { INITIAL_SOURCE_STATE, refreshSource, type SourceCache } from "./refreshSource";
-import { removeDuplicates, takeWithinLimit } from "./selectStories";
+import { takeWithinLimit } from "./selectStories";
 
 /** Builds the next cache of one section or region from its sources and the previous cache. */
 export async function refreshFeed(
@@ -56,10 +56,11 @@ function getSourceCache(feed: CachedFeed | null, source: FeedSource): SourceCach
 function mergeSources(caches: SourceCache[], previousCaches: SourceCache[]): DraftStory[] {
   const previousStories = previousCaches.flatMap((cache) => cache.stories);
   const sourceUrlsById = new Map(previousStories.map((story) => [story.id, story.sourceUrl]));
-  return removeDuplicates(
+  return deduplicateBy(
     caches
       .flatMap((cache) => cache.stories)
       .filter(({ id, sourceUrl }) => (sourceUrlsById.get(id) ?? sourceUrl) === sourceUrl),
+    (story) => story.id,
   );
 }
 

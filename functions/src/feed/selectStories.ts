@@ -1,12 +1,3 @@
-/** Keeps the first story with each id. */
-export function removeDuplicates<Item extends { id: string }>(stories: Item[]): Item[] {
-  const storiesById = new Map<string, Item>();
-  for (const story of stories) {
-    if (!storiesById.has(story.id)) storiesById.set(story.id, story);
-  }
-  return [...storiesById.values()];
-}
-
 /** Takes stories in order up to `maxCount`, skipping any that would exceed `maxBytes` of JSON. */
 export function takeWithinLimit<Item>(
   stories: Item[],
