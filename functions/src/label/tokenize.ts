@@ -1,3 +1,4 @@
+import { groupBy } from "@softspoken/domain";
 import { DETERMINERS } from "./wordLists";
 
 /** A word with an optional contraction, or punctuation that ends a clause. */
@@ -42,12 +43,7 @@ export function indexPhrases(terms: string[]): Map<string, string[][]> {
     .filter((term) => term.includes("_"))
     .map((term) => term.split("_"))
     .sort((a, b) => b.length - a.length);
-  const phrasesByFirstWord = new Map<string, string[][]>();
-  for (const phrase of phrases) {
-    const [firstWord = ""] = phrase;
-    phrasesByFirstWord.set(firstWord, [...(phrasesByFirstWord.get(firstWord) ?? []), phrase]);
-  }
-  return phrasesByFirstWord;
+  return groupBy(phrases, ([firstWord = ""]) => firstWord);
 }
 
 /** Replaces each run of `words` that forms a known phrase with one underscore-joined token. */
